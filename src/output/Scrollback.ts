@@ -1,0 +1,139 @@
+import { StreamDecoder } from './StreamDecoder';
+import { characterBoundary, TAIL_BYTES } from './text';
+import type { Span, StreamName } from './types';
+
+/** A character is at least a byte, so this many always fill the log's tail. */
+export const SCROLLBACK_CHARACTERS = TAIL_BYTES;
+
+/**
+ * The newest text of both streams, with redrawn lines replaced. Positions count
+ * characters from the start of the run. A span here may hold many lines, so
+ * that a line costs nothing until it is shown.
+ */
+export class Scrollback {
+  start: number;
+  end: number;
+  /** Where the line that holds `start` began. */
+  firstLineStart: number;
+  /** The panel shows nothing before this. */
+  clearedAt: number;
+
+  private changedAt: number;
+  private readonly spans: Span[] = [];
+  /** How many of the last spans make up the unfinished line. */
+  private openSpans = 0;
+  private readonly hasReturned = { stdout: false, stderr: false };
+  private readonly decoders = {
+    stdout: new StreamDecoder('stdout'),
+    stderr: new StreamDecoder('stderr'),
+  };
+
+  constructor(start = 0, clearedAt = 0) {
+    this.start = this.end = this.firstLineStart = this.changedAt = start;
+    this.clearedAt = clearedAt;
+  }
+
+  write(stream: StreamName, bytes: Uint8Array): void {
+    this.print(stream, this.decoders[stream].write(bytes));
+  }
+
+  flush(): void {
+    this.print('stdout', this.decoders.stdout.end());
+    this.print('stderr', this.decoders.stderr.end());
+  }
+
+  /** The first position that may have changed since the last call. */
+  takeChange(): number {
+    const position = this.changedAt;
+    this.changedAt = this.end;
+    return position;
+  }
+
+  spansFrom(position: number): readonly Span[] {
+    if (position <= this.start) return this.spans;
+    let index = this.spans.length;
+    let at = this.end;
+    while (at > position) at -= this.spans[--index]!.text.length;
+    const spans = this.spans.slice(index);
+    if (spans[0]) spans[0] = withoutStart(spans[0], position - at);
+    return spans;
+  }
+
+  private print(stream: StreamName, spans: Span[]): void {
+    spans.forEach(span => {
+      if (!span.text.includes('\r')) return this.append(stream, span);
+      span.text
+        .replaceAll('\r\n', '\n')
+        .split('\r')
+        .forEach((text, index) => {
+          if (index > 0) this.hasReturned[stream] = true;
+          if (text !== '') this.append(stream, { ...span, text });
+        });
+    });
+    this.trim();
+  }
+
+  private append(stream: StreamName, span: Span): void {
+    const { text } = span;
+    // A carriage return does nothing until text follows it on the same line.
+    if (this.hasReturned[stream]) {
+      this.hasReturned[stream] = false;
+      if (!text.startsWith('\n')) this.eraseLine(span.isStderr);
+    }
+    this.end += text.length;
+    const lineStart = text.lastIndexOf('\n') + 1;
+    if (lineStart === 0 || lineStart === text.length) {
+      this.spans.push(span);
+      this.openSpans = lineStart === 0 ? this.openSpans + 1 : 0;
+    } else {
+      this.spans.push(
+        { ...span, text: text.slice(0, lineStart) },
+        withoutStart(span, lineStart),
+      );
+      this.openSpans = 1;
+    }
+  }
+
+  /** Spares the other stream: curl's meter must not wipe out curl's answer. */
+  private eraseLine(isStderr: boolean): void {
+    this.trim();
+    const line = this.spans.splice(this.spans.length - this.openSpans);
+    line.forEach(span => (this.end -= span.text.length));
+    this.openSpans = 0;
+    this.changedAt = Math.min(this.changedAt, this.end);
+    if (this.end === this.start) this.firstLineStart = this.start;
+    line.forEach(span => {
+      if (span.isStderr !== isStderr) {
+        this.spans.push(span);
+        this.openSpans++;
+        this.end += span.text.length;
+      } else if (this.clearedAt > this.end) {
+        this.clearedAt -= span.text.length;
+      }
+    });
+  }
+
+  private trim(): void {
+    const limit = this.end - SCROLLBACK_CHARACTERS;
+    if (this.start >= limit) return;
+    let dropped = 0;
+    while (this.start < limit) {
+      const span = this.spans[dropped]!;
+      const { text } = span;
+      const excess = limit - this.start;
+      const cut =
+        excess < text.length ? characterBoundary(text, excess) : text.length;
+      const lineEnd = text.lastIndexOf('\n', cut - 1);
+      if (lineEnd >= 0) this.firstLineStart = this.start + lineEnd + 1;
+      this.start += cut;
+      if (cut === text.length) dropped++;
+      else this.spans[dropped] = withoutStart(span, cut);
+    }
+    this.spans.splice(0, dropped);
+    this.openSpans = Math.min(this.openSpans, this.spans.length);
+  }
+}
+
+function withoutStart(span: Span, length: number): Span {
+  return { ...span, text: span.text.slice(length) };
+}
