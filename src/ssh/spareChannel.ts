@@ -1,0 +1,39 @@
+import type { Link } from './link';
+import type { Channel } from './ssh2Types';
+
+/** A session opened before the tap. It runs nothing until it is taken. */
+export class SpareChannel {
+  private readonly link: Link;
+  private channel: Channel | null = null;
+  private opening: Promise<void> | null = null;
+
+  constructor(link: Link) {
+    this.link = link;
+  }
+
+  /** Resolves when the server has answered, even with a no, or is gone. */
+  async open(): Promise<void> {
+    if (this.isOpen()) return;
+    this.opening ??= this.link
+      .request<void>(reply =>
+        this.link.client.openSession((_refusal, channel) => {
+          this.channel = channel ?? null;
+          this.opening = null;
+          reply();
+        }),
+      )
+      .catch(() => {});
+    await this.opening;
+  }
+
+  isOpen(): boolean {
+    return this.channel?.incoming.state === 'open';
+  }
+
+  /** Null if the server refused the session, or has closed it since. */
+  take(): Channel | null {
+    const channel = this.isOpen() ? this.channel : null;
+    this.channel = null;
+    return channel;
+  }
+}
