@@ -37,7 +37,8 @@ export class StreamDecoder {
   }
 
   write(bytes: Uint8Array): Span[] {
-    const view = Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);
+    const { buffer, byteOffset, length } = bytes;
+    const view = Buffer.from(buffer as ArrayBuffer, byteOffset, length);
     return this.parse(this.utf8.write(view));
   }
 
