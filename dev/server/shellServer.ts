@@ -81,13 +81,15 @@ function runCommand(
   if (group === undefined) return;
   groups.add(group);
 
-  // One write at a time: when the window reopens, ssh2 wakes only one stream.
+  // When the window reopens, ssh2 wakes only one of the two streams, and sends
+  // stdout's last held chunk again. So write one at a time, and clear it.
   let written = Promise.resolve();
   function forward(source: Readable, sink: Writable): void {
     source.on('data', (chunk: Buffer) => {
       source.pause();
       written = written.then(async () => {
         await new Promise(resolve => sink.write(chunk, resolve));
+        Object.assign(channel, { _chunk: undefined, _chunkcb: undefined });
         source.resume();
       });
     });

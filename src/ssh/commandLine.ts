@@ -1,6 +1,10 @@
 const HOME_VARIABLE = /^\$(HOME|\{HOME\})(?=\/|$)/;
 const HOME_PREFIX = /^~([A-Za-z_][\w.-]*)?(\/|$)/;
 
+/** No quoting carries a line break through every shell: tcsh runs what follows. */
+const UNQUOTABLE = /[\n\0]/;
+const REFUSAL = `sh -c 'echo "The working directory must be one line of text" >&2; exit 1'`;
+
 /** Inside single quotes fish still reads `\`, and tcsh still reads `!`. */
 function quote(text: string): string {
   return text.replace(/(['\\!])|[^'\\!]+/g, (run, special?: string) =>
@@ -27,6 +31,7 @@ export function commandLine(
 ): string {
   // Routers, Windows and forced-command keys need the command byte for byte.
   if (workingDir === null) return command;
+  if (UNQUOTABLE.test(workingDir)) return REFUSAL;
   const folder = folderWord(workingDir);
   return `sh -c 'cd "$1"' sh ${folder} && cd ${folder} || exec false\n${command}`;
 }

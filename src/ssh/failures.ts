@@ -89,6 +89,9 @@ export type Phase = 'dial' | 'handshake' | 'trust' | 'login' | 'ready';
  * translates, so the phase decides and the text can only sharpen the advice.
  */
 export function explainLoss(phase: Phase, message: string): Failure {
+  if (message.startsWith('Handshake failed')) {
+    return message.includes('no matching') ? 'noAlgorithm' : 'handshake';
+  }
   switch (phase) {
     case 'dial':
       if (/ENOTFOUND|EAI_|resolve host|nodename/i.test(message)) {
@@ -99,7 +102,7 @@ export function explainLoss(phase: Phase, message: string): Failure {
         ? 'dialTimeout'
         : 'noRoute';
     case 'handshake':
-      return /no matching/i.test(message) ? 'noAlgorithm' : 'handshake';
+      return 'handshake';
     case 'login':
       // At MaxAuthTries, OpenSSH hangs up in place of refusing.
       return /authentication fail/i.test(message) ? 'turnedAway' : 'linkLost';

@@ -18,6 +18,8 @@ export class Link {
   server = serverTraits('');
   /** Null while the link is open. */
   failure: Failure | null = null;
+  /** PAM can keep a server busy long after it has accepted the login. */
+  firstReplyMs = 0;
   private socket: SshSocket | null = null;
   private heardAt = 0;
   private readonly closeListeners = new Set<(failure: Failure) => void>();
@@ -71,7 +73,8 @@ export class Link {
       let deadline: Countdown | undefined;
       const restart = (): void => {
         deadline?.stop();
-        deadline = startCountdown(silenceMs, () => this.close('noAnswer'));
+        const ms = Math.max(silenceMs, this.firstReplyMs);
+        deadline = startCountdown(ms, () => this.close('noAnswer'));
       };
       const finish = (): void => {
         deadline?.stop();
@@ -85,6 +88,7 @@ export class Link {
       this.dataListeners.add(restart);
       restart();
       send(value => {
+        this.firstReplyMs = 0;
         finish();
         resolve(value);
       });

@@ -47,7 +47,7 @@ export class Login {
       throw sshError(link.failure ?? 'linkLost');
     }
     this.keyShown = new Deferred();
-    this.msLeft = timeoutSec * 1000;
+    this.msLeft = link.firstReplyMs = timeoutSec * 1000;
     this.plan = planAuth(runtime, target, credential, link.close.bind(link));
     try {
       if (this.plan) this.dial(target);
@@ -66,7 +66,11 @@ export class Login {
       this.loggedIn = new Deferred();
       link.phase = 'login';
       this.runDeadline();
-      offer.accept();
+      try {
+        offer.accept();
+      } catch {
+        link.close('handshake');
+      }
     }
     return this.loggedIn.promise;
   }

@@ -1,9 +1,11 @@
-export interface ServerTraits {
+interface ServerTraits {
   isWindows: boolean;
   /** Known to take a login sent right behind the service request. */
   takesPipelining: boolean;
   /** Signals the shell alone, and reports an exit while its children live. */
   signalsShellOnly: boolean;
+  /** Closes every unused session whenever a command exits. */
+  closesSpareOnExit: boolean;
 }
 
 /** What a version string such as `SSH-2.0-dropbear_2022.83` gives away. */
@@ -13,5 +15,6 @@ export function serverTraits(ident: string): ServerTraits {
     isWindows: /windows|winsshd/i.test(ident),
     takesPipelining: isDropbear || /-OpenSSH_\d/.test(ident),
     signalsShellOnly: isDropbear,
+    closesSpareOnExit: isDropbear,
   };
 }

@@ -5,6 +5,7 @@ import type { Channel } from './ssh2Types';
 export class SpareChannel {
   private readonly link: Link;
   private channel: Channel | null = null;
+  private heldUntil: Promise<unknown> | null = null;
   private opening: Promise<void> | null = null;
 
   constructor(link: Link) {
@@ -13,6 +14,7 @@ export class SpareChannel {
 
   /** Resolves when the server has answered, even with a no, or is gone. */
   async open(): Promise<void> {
+    if (this.heldUntil) await this.heldUntil;
     if (this.isOpen()) return;
     this.opening ??= this.link
       .request<void>(reply =>
@@ -24,6 +26,11 @@ export class SpareChannel {
       )
       .catch(() => {});
     await this.opening;
+  }
+
+  /** Opens no session before this has happened. */
+  holdUntil(event: Promise<unknown>): void {
+    this.heldUntil = event;
   }
 
   isOpen(): boolean {

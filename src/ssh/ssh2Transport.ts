@@ -90,7 +90,11 @@ export class Ssh2Transport implements SshTransport {
   }
 
   async cancel(): Promise<CancelOutcome> {
-    return (await this.running()?.cancel()) ?? 'notSent';
+    const outcome = this.running()?.cancel();
+    if (!outcome) return 'notSent';
+    // Or this command's exit could close the session under the next one.
+    if (this.link.server.closesSpareOnExit) this.spare.holdUntil(outcome);
+    return outcome;
   }
 
   disconnect(): void {

@@ -32,8 +32,8 @@ export async function checkKey(
   options: KeyCheckOptions,
 ): Promise<CheckedKey> {
   if (pasted.length > MAX_LENGTH) throw keyError('tooLong');
-  const pem = findPem(pasted);
   try {
+    const pem = findPem(pasted);
     const { text, wasEncrypted } =
       pem.kind === 'OPENSSH'
         ? await unlockOpenssh(runtime, pem, passphrase, options)

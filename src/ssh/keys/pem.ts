@@ -37,7 +37,7 @@ function tidy(pasted: string): string {
 /** Finds the one private key in pasted text, or says what is there instead. */
 export function findPem(pasted: string): Pem {
   const text = tidy(pasted);
-  const [begin, another] = text.matchAll(BEGIN);
+  const [begin, another] = Array.from(text.matchAll(BEGIN));
   if (!begin) {
     const lookalike = LOOKALIKES.find(([pattern]) => pattern.test(text));
     throw keyError(lookalike?.[1] ?? 'notAKey');
