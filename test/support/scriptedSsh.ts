@@ -14,7 +14,7 @@ import { nodeSsh } from '../../dev/server/nodeSsh';
 
 type Text = string | Uint8Array;
 
-export interface ScriptedReply extends Partial<ExecResult> {
+interface ScriptedReply extends Partial<ExecResult> {
   /** In order; bare text is stdout. */
   chunks?: (Text | { stderr: Text })[];
   /** From the output to the exit. */
@@ -24,7 +24,7 @@ export interface ScriptedReply extends Partial<ExecResult> {
 }
 
 /** Read at each use, so a test may change it at any time. */
-export interface ScriptedHost extends HostKey {
+interface ScriptedHost extends HostKey {
   /** Such as `portClosed` or `nameNotFound`. */
   connectFailure?: Failure;
   /** Such as `wrongPassword`. */
@@ -45,7 +45,7 @@ export interface ScriptedHost extends HostKey {
 }
 
 /** A command that reached its server. */
-export interface ScriptedRun {
+interface ScriptedRun {
   address: string;
   command: string;
   cancelled: boolean;
