@@ -1,5 +1,9 @@
 import * as z from 'zod/mini';
-import { type Records, recordsSchema } from '../model/records';
+import {
+  firstLaunchRecords,
+  type Records,
+  recordsSchema,
+} from '../model/records';
 import type { KeyValueStore } from '../services/types';
 import { StoredDataError } from './errors';
 
@@ -29,10 +33,11 @@ export function saveRecords(store: KeyValueStore, records: Records): void {
   store.set(KEY, JSON.stringify({ version: VERSION, ...records }));
 }
 
-/** Keeps a copy of unreadable records, so that fresh ones can replace them. */
+/** Keeps a copy of unreadable records, then starts again as on first launch. */
 export function setRecordsAside(store: KeyValueStore): void {
   const kept = JSON.parse(store.get(`${KEY}.aside`) ?? '[]') as string[];
   store.set(`${KEY}.aside`, JSON.stringify([...kept, store.get(KEY)]));
+  saveRecords(store, firstLaunchRecords());
 }
 
 /** Whether records that were set aside may still need this secret. */

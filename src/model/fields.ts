@@ -10,15 +10,15 @@ export function characterCount(text: string): number {
   return Array.from(text).length;
 }
 
+export function firstCharacters(text: string, count: number): string {
+  return Array.from(text).slice(0, count).join('');
+}
+
 /** Drops the invisible marks that ride along with text copied from the web. */
 export function trimPasted(text: string): string {
   return text
     .replace(/[\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069\uFEFF]/g, '')
     .trim();
-}
-
-export function isSameName(a: string, b: string): boolean {
-  return a.toLowerCase() === b.toLowerCase();
 }
 
 /** A required one-line name, stored trimmed with single spaces. */
@@ -42,4 +42,18 @@ export function parseWhole(text: string, { min, max }: Range): number | null {
 
 export function wholeIn({ min, max }: Range): z.ZodMiniNumberFormat {
   return z.int().check(z.minimum(min), z.maximum(max));
+}
+
+export function uniqueNameField(
+  owner: string,
+  max: number,
+  takenNames: string[],
+): z.ZodMiniString<string> {
+  const taken = takenNames.map(name => name.toLowerCase());
+  return nameField('Name', max).check(
+    z.refine(
+      name => !taken.includes(name.toLowerCase()),
+      `Name must be unique: another ${owner} has it`,
+    ),
+  );
 }

@@ -58,3 +58,8 @@ export function describeLogin({
   const shown = address.includes(':') ? `[${address}]` : address;
   return `${username}@${shown}:${port}`;
 }
+
+/** `ed25519`, `rsa` or `ecdsa`, as in the names of OpenSSH's key files. */
+export function keyFamily(hostKeyType: string | null): string {
+  return hostKeyType?.replace(/^ssh-/, '').split('-')[0] ?? '';
+}

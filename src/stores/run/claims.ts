@@ -1,0 +1,69 @@
+import { type Host, isSameLogin } from '../../model/host';
+import { findHost, type Records } from '../../model/records';
+
+interface Claim {
+  /** Aborts on Stop, or when the host is no longer the one that was shown. */
+  signal: AbortSignal;
+  /** Frees the host for another tap. */
+  release(): void;
+  /** Releases, and marks that the run needs its connection no more. */
+  finish(): void;
+}
+
+/** Holds each host to one run at a time. */
+export interface Claims {
+  /** Null if the host is busy. */
+  take(host: Host): Claim | null;
+  isHeld(hostId: string): boolean;
+  /** Resolves when the run has finished with its connection. */
+  abort(hostId: string): Promise<void>;
+  /** Aborts the runs whose host was deleted or now means another login. */
+  abortOutdated(records: Records): void;
+}
+
+interface Held {
+  host: Host;
+  controller: AbortController;
+  finished: Promise<void>;
+}
+
+export function createClaims(): Claims {
+  const held = new Map<string, Held>();
+
+  function take(host: Host): Claim | null {
+    if (held.has(host.id)) return null;
+    const controller = new AbortController();
+    let markFinished: () => void;
+    const finished = new Promise<void>(resolve => (markFinished = resolve));
+    held.set(host.id, { host, controller, finished });
+
+    function release(): void {
+      if (held.get(host.id)?.controller === controller) held.delete(host.id);
+    }
+
+    return {
+      signal: controller.signal,
+      release,
+      finish() {
+        release();
+        markFinished();
+      },
+    };
+  }
+
+  return {
+    take,
+    isHeld: hostId => held.has(hostId),
+    async abort(hostId) {
+      const claim = held.get(hostId);
+      claim?.controller.abort();
+      await claim?.finished;
+    },
+    abortOutdated(records) {
+      for (const { host, controller } of held.values()) {
+        const now = findHost(records, host.id);
+        if (!now || !isSameLogin(now, host)) controller.abort();
+      }
+    },
+  };
+}
