@@ -1,0 +1,45 @@
+import { type ReactNode, useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { Snackbar } from 'react-native-paper';
+import { useStore } from 'zustand';
+import { useStores } from '../../hooks/useStores';
+import { themedStyles } from '../../theme/theme';
+import { space } from '../../theme/tokens';
+import { card } from '../ui/surfaces';
+
+const ABOVE_TAB_BAR = 64;
+
+export function NoticeBar(): ReactNode {
+  const styles = useStyles();
+  const { notices } = useStores();
+  const { text, count, isShown } = useStore(notices.state);
+  const keyboardHeight = useKeyboardState(keyboard => keyboard.height);
+
+  useEffect(() => {
+    if (text) AccessibilityInfo.announceForAccessibility(text);
+  }, [text, count]);
+
+  return (
+    <Snackbar
+      key={count}
+      visible={isShown}
+      // Long enough to read.
+      duration={1500 + text.length * 60}
+      onDismiss={() => notices.dismiss()}
+      elevation={0}
+      wrapperStyle={[
+        styles.wrapper,
+        { bottom: Math.max(ABOVE_TAB_BAR, keyboardHeight) },
+      ]}
+      style={styles.bar}
+    >
+      {text}
+    </Snackbar>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  wrapper: { maxWidth: 480, alignSelf: 'center' },
+  bar: { ...card(colors), marginHorizontal: space.lg },
+}));

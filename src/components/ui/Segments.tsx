@@ -1,0 +1,133 @@
+import { type ReactNode, useRef } from 'react';
+import {
+  Pressable,
+  ScrollView,
+  type StyleProp,
+  View,
+  type ViewStyle,
+} from 'react-native';
+import { themedStyles } from '../../theme/theme';
+import { OUTLINE, radius, space, TOUCH } from '../../theme/tokens';
+import { Text } from './Text';
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+}
+
+interface Props<Value> {
+  label: string;
+  role: 'tab' | 'radio';
+  options: Option<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Scrolls when the names do not fit, rather than cut them short. */
+export function Segments<Value extends string>({
+  label,
+  role,
+  options,
+  value,
+  onChange,
+  style,
+}: Props<Value>): ReactNode {
+  const styles = useStyles();
+  const scroller = useRef<ScrollView>(null);
+  const offsets = useRef(new Map<Value, number>());
+
+  function choose(chosen: Value): void {
+    // Leaves the edge of each neighbour in view, to show that there is more.
+    const x = (offsets.current.get(chosen) ?? 0) - space.xxl;
+    scroller.current?.scrollTo({ x: Math.max(0, x) });
+    onChange(chosen);
+  }
+
+  return (
+    <View style={[styles.track, style]}>
+      <ScrollView
+        ref={scroller}
+        horizontal
+        bounces={false}
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.grow}
+      >
+        <View
+          role={role === 'tab' ? 'tablist' : 'radiogroup'}
+          aria-label={label}
+          style={styles.row}
+        >
+          {options.map(option => {
+            const isChosen = option.value === value;
+            return (
+              <Pressable
+                key={option.value}
+                role={role}
+                {...(role === 'tab'
+                  ? { 'aria-selected': isChosen }
+                  : { 'aria-checked': isChosen })}
+                onPress={() => choose(option.value)}
+                onLayout={event =>
+                  offsets.current.set(option.value, event.nativeEvent.layout.x)
+                }
+                style={({ pressed }) => [
+                  styles.segment,
+                  pressed && styles.pressed,
+                ]}
+              >
+                <View style={[styles.face, isChosen && styles.chosen]}>
+                  <Text
+                    variant="strong"
+                    tone="soft"
+                    style={[styles.label, isChosen && styles.chosenLabel]}
+                  >
+                    {option.label}
+                  </Text>
+                </View>
+              </Pressable>
+            );
+          })}
+        </View>
+      </ScrollView>
+      <View style={styles.outline} />
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  track: {
+    borderRadius: radius.sm,
+    backgroundColor: colors.well,
+    overflow: 'hidden',
+  },
+  // Drawn on top, so that each segment can be touched over the full height.
+  outline: {
+    position: 'absolute',
+    inset: 0,
+    borderWidth: OUTLINE,
+    borderRadius: radius.sm,
+    borderColor: colors.outline,
+    pointerEvents: 'none',
+  },
+  grow: { flexGrow: 1 },
+  row: { flexGrow: 1, flexDirection: 'row', paddingHorizontal: space.xs },
+  segment: {
+    flexGrow: 1,
+    minWidth: TOUCH,
+    minHeight: TOUCH,
+    paddingVertical: space.xs,
+  },
+  face: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 10,
+    borderRadius: radius.xs,
+  },
+  label: { fontSize: 14 },
+  chosen: { backgroundColor: colors.text },
+  chosenLabel: { color: colors.page },
+  pressed: { opacity: 0.7 },
+}));
