@@ -1,9 +1,12 @@
 import { StreamDecoder } from './StreamDecoder';
-import { characterBoundary, TAIL_BYTES } from './text';
-import type { Span, StreamName } from './types';
+import { characterBoundary, TAIL_BYTES, withText } from './text';
+import type { Chunk, Span, StreamName } from './types';
 
 /** A character is at least a byte, so this many always fill the log's tail. */
 export const SCROLLBACK_CHARACTERS = TAIL_BYTES;
+
+/** The drawings of a line between its first and its last. */
+const REDRAWN = /\r[^\r\n][^\n]*\r(?=[^\r\n])/g;
 
 /**
  * The newest text of both streams, with redrawn lines replaced. Positions count
@@ -33,13 +36,17 @@ export class Scrollback {
     this.clearedAt = clearedAt;
   }
 
-  write(stream: StreamName, bytes: Uint8Array): void {
-    this.print(stream, this.decoders[stream].write(bytes));
+  write(chunks: readonly Chunk[]): void {
+    chunks.forEach(({ stream, bytes, isUnseen }) =>
+      this.print(stream, this.decoders[stream].write(bytes, isUnseen)),
+    );
+    this.trim();
   }
 
   flush(): void {
     this.print('stdout', this.decoders.stdout.end());
     this.print('stderr', this.decoders.stderr.end());
+    this.trim();
   }
 
   /** The first position that may have changed since the last call. */
@@ -64,13 +71,13 @@ export class Scrollback {
       if (!span.text.includes('\r')) return this.append(stream, span);
       span.text
         .replaceAll('\r\n', '\n')
+        .replace(REDRAWN, '\r')
         .split('\r')
         .forEach((text, index) => {
           if (index > 0) this.hasReturned[stream] = true;
-          if (text !== '') this.append(stream, { ...span, text });
+          if (text !== '') this.append(stream, withText(span, text));
         });
     });
-    this.trim();
   }
 
   private append(stream: StreamName, span: Span): void {
@@ -87,7 +94,7 @@ export class Scrollback {
       this.openSpans = lineStart === 0 ? this.openSpans + 1 : 0;
     } else {
       this.spans.push(
-        { ...span, text: text.slice(0, lineStart) },
+        withText(span, text.slice(0, lineStart)),
         withoutStart(span, lineStart),
       );
       this.openSpans = 1;
@@ -135,5 +142,5 @@ export class Scrollback {
 }
 
 function withoutStart(span: Span, length: number): Span {
-  return { ...span, text: span.text.slice(length) };
+  return withText(span, span.text.slice(length));
 }

@@ -13,10 +13,22 @@ const STYLE = /^\[([\d;:]{0,128})m$/;
 const CONTROL_STRING = /^[\]PX^_][^\x07\r\n]*/;
 const SEQUENCE = /^(?:\[[0-?]{0,128}[ -/]{0,4}[@-~]?|[ -/]{0,4}[0-~]?)/;
 
-/** All controls but tab, line feed, carriage return and ESC. */
-const CONTROLS = /[^ -~\t\n\r\x1b\xa0-\uffff]/g;
+/** Text, tab, line feed, carriage return and ESC. */
+const KEPT = ' -~\t\n\r\x1b\xa0-\uffff';
+const CONTROLS = new RegExp(`[^${KEPT}]`, 'g');
+/** One long match takes a fraction of the time of a search that fails. */
+const UP_TO_CONTROL = new RegExp(`^[${KEPT}]*`);
 
 const MAX_KNOWN_STYLES = 512;
+
+/** Drops the styles before the last sequence, which may be unfinished. */
+function withoutStyles(source: string): string {
+  if (!source.includes(ESC)) return source;
+  const last = source.lastIndexOf(ESC);
+  const text = source.slice(0, last).replace(/\x1b\[[\d;:]{0,128}[mK]/g, '');
+  // Any other sequence might run on into the text after a dropped one.
+  return text.includes(ESC) ? source : `${text}${ESC}[m${source.slice(last)}`;
+}
 
 /**
  * Turns one stream's bytes into styled text, in which the only controls left
@@ -36,20 +48,23 @@ export class StreamDecoder {
     this.isStderr = stream === 'stderr';
   }
 
-  write(bytes: Uint8Array): Span[] {
+  /** `isUnseen` gives the same text sooner, with little regard for style. */
+  write(bytes: Uint8Array, isUnseen = false): Span[] {
     const { buffer, byteOffset, length } = bytes;
     const view = Buffer.from(buffer as ArrayBuffer, byteOffset, length);
-    return this.parse(this.utf8.write(view));
+    return this.parse(this.utf8.write(view), isUnseen);
   }
 
   end(): Span[] {
-    return this.parse(this.utf8.end());
+    return this.parse(this.utf8.end(), false);
   }
 
-  private parse(decoded: string): Span[] {
+  private parse(decoded: string, isUnseen: boolean): Span[] {
     if (decoded === '') return [];
-    const source = this.held + this.joinBadBytes(decoded);
-    const hasControls = source.search(CONTROLS) >= 0;
+    const whole = this.held + this.joinBadBytes(decoded);
+    const source = isUnseen ? withoutStyles(whole) : whole;
+    const hasControls =
+      UP_TO_CONTROL.exec(source)?.[0].length !== source.length;
     const parts = source.split(ESC);
     const { isStderr } = this;
     const spans: Span[] = [];

@@ -1,13 +1,14 @@
-import { newestChunks, type Chunk } from './backlog';
+import { markUnseen, newestChunks } from './backlog';
 import { updateRows } from './rows';
 import { Scrollback, SCROLLBACK_CHARACTERS } from './Scrollback';
 import { characterBoundary, plainText, tailOf } from './text';
-import type { Snapshot, StreamName } from './types';
+import type { Chunk, Snapshot, StreamName } from './types';
 
+/** The panel holds this many rows, or fewer if they pass 65,536 characters. */
 export const SCROLLBACK_LINES = 1000;
 
 /** Bytes wait undecoded until they are read, or until there are this many. */
-const MAX_BACKLOG_BYTES = 4 * 1024 * 1024;
+const MAX_BACKLOG_BYTES = 8 * 1024 * 1024;
 const MAX_BACKLOG_CHUNKS = 4096;
 
 /**
@@ -20,14 +21,14 @@ const SCREENFUL = SCROLLBACK_CHARACTERS + 2 * RUN_UP;
 /**
  * The output of one run. When more arrives between two reads than the
  * scrollback holds, only the end is decoded. The text is the same either way,
- * but the bytes passed over leave no trace: a colour set among them is missed,
- * and a line that began among them folds at other places.
+ * but a colour set before the first row shown can be missed, and a line that
+ * began before it folds at other places.
  */
 export class Transcript {
   private backlog: Chunk[] = [];
   private backlogBytes = 0;
   /** How many bytes of this run's output it takes to fill the scrollback. */
-  private screenfulBytes = SCREENFUL;
+  private screenfulBytes = 2 * SCREENFUL;
   private scrollback = new Scrollback();
   private shown: Snapshot = { lines: [], isCut: false };
   private isStale = false;
@@ -90,7 +91,7 @@ export class Transcript {
   private catchUp(): void {
     const isFlood = this.backlogBytes > SCREENFUL;
     if (isFlood) this.decodeNewest();
-    else decode(this.backlog, this.scrollback);
+    else this.scrollback.write(this.backlog);
     this.backlog = [];
     this.backlogBytes = 0;
   }
@@ -101,9 +102,9 @@ export class Transcript {
     for (let attempt = 1; ; attempt++) {
       const tried = this.screenfulBytes;
       const { chunks, isWhole } = newestChunks(this.backlog, tried);
-      if (isWhole) return decode(chunks, this.scrollback);
+      if (isWhole) return this.scrollback.write(chunks);
       const fresh = new Scrollback(end, clearedAt);
-      decode(chunks, fresh);
+      fresh.write(markUnseen(chunks, SCROLLBACK_LINES));
       const scale = Math.min(8, SCREENFUL / (fresh.end - end));
       if (fresh.start - end >= RUN_UP) {
         this.screenfulBytes = Math.ceil(tried * scale);
@@ -114,8 +115,4 @@ export class Transcript {
       this.screenfulBytes = Math.ceil(tried * scale * attempt);
     }
   }
-}
-
-function decode(chunks: readonly Chunk[], scrollback: Scrollback): void {
-  chunks.forEach(({ stream, bytes }) => scrollback.write(stream, bytes));
 }

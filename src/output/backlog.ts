@@ -1,10 +1,5 @@
 import { StreamDecoder } from './StreamDecoder';
-import type { StreamName } from './types';
-
-export interface Chunk {
-  stream: StreamName;
-  bytes: Uint8Array;
-}
+import type { Chunk } from './types';
 
 const LINE_FEED = 10;
 const CARRIAGE_RETURN = 13;
@@ -33,7 +28,7 @@ export function newestChunks(
   limit: number,
 ): { chunks: Chunk[]; isWhole: boolean } {
   const chunks: Chunk[] = [];
-  let redrawn: StreamName | null = null;
+  let redrawn: Chunk['stream'] | null = null;
   let room = limit;
   for (let index = backlog.length - 1; index >= 0 && room > 0; index--) {
     const chunk = backlog[index]!;
@@ -46,4 +41,23 @@ export function newestChunks(
     room -= bytes.length;
   }
   return { chunks: chunks.reverse(), isWhole: room > 0 };
+}
+
+/** Marks what comes before the last `lines` lines as unseen. */
+export function markUnseen(chunks: Chunk[], lines: number): Chunk[] {
+  let found = 0;
+  for (let index = chunks.length - 1; index >= 0; index--) {
+    const { stream, bytes } = chunks[index]!;
+    let at = bytes.length;
+    while (at > 0 && (at = bytes.lastIndexOf(LINE_FEED, at - 1)) >= 0) {
+      if (++found <= lines) continue;
+      return [
+        ...chunks.slice(0, index).map(chunk => ({ ...chunk, isUnseen: true })),
+        { stream, bytes: bytes.subarray(0, at), isUnseen: true },
+        { stream, bytes: bytes.subarray(at) },
+        ...chunks.slice(index + 1),
+      ];
+    }
+  }
+  return chunks;
 }

@@ -1,5 +1,5 @@
 import type { Scrollback } from './Scrollback';
-import { characterBoundary, plainText } from './text';
+import { characterBoundary, plainText, withText } from './text';
 import type { Line, Span } from './types';
 
 /** A longer line is folded, since a list lays out each of its rows whole. */
@@ -20,7 +20,7 @@ function spanCutter(
       if (spanEnd > from) {
         const text = span.text.slice(from - spanStart, to - spanStart);
         if (last && isSameStyle(last, span)) last.text += text;
-        else pieces.push((last = { ...span, text }));
+        else pieces.push((last = withText(span, text)));
         from += text.length;
       }
       if (spanEnd <= from) {

@@ -3,6 +3,13 @@ export type AnsiColor =
 
 export type StreamName = 'stdout' | 'stderr';
 
+export interface Chunk {
+  stream: StreamName;
+  bytes: Uint8Array;
+  /** Too far back for the panel: only the log's plain text needs it. */
+  isUnseen?: boolean;
+}
+
 export interface Span {
   text: string;
   color: AnsiColor | null;

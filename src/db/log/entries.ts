@@ -22,7 +22,7 @@ const DELETE_DRAFT = 'DELETE FROM drafts WHERE id = ?';
 const END_OF_TIME = 'Z';
 
 /** Few enough that a tap's draft never waits long for its turn. */
-const DELETE_STEP_RUNS = 100;
+const DELETE_STEP_RUNS = 50;
 
 /** Records a run in progress. The next launch logs it if the app is killed. */
 export async function saveDraft(

@@ -62,6 +62,7 @@ export async function openLog(
     await db.query('PRAGMA journal_mode = WAL');
     await db.query('PRAGMA synchronous = NORMAL');
     // Output can hold secrets, so whatever is deleted is overwritten.
+    // SQLite 3.50 can miss the old copy of a row that it moved; 3.55 does not.
     await db.query('PRAGMA secure_delete = ON');
     await recoverDrafts(db);
     return db;

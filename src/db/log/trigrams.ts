@@ -4,7 +4,7 @@ import type { SqlDatabase, SqlStatement } from '../../services/types';
 
 /** More of a long query's trigrams would cost more than they rule out. */
 const MAX_QUERY_TRIGRAMS = 16;
-const MERGE_STEP_PAGES = 32;
+const MERGE_STEP_PAGES = 8;
 const LAST_CHARACTER = '\u{10ffff}';
 
 /** FTS5 stops at a NUL, and reads the other two as U+FFFD. */
