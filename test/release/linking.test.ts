@@ -30,7 +30,7 @@ describe.each(PLATFORMS)('on %s', os => {
       const script =
         'node_modules/react-native/scripts/generate-codegen-artifacts.js';
       try {
-        await node(script, '-p', '.', '-t', os, '-o', folder);
+        await node(script, '-p', '.', '-t', os, '-o', folder, '-f');
         const written = filesUnder(folder).join('\n');
         const specs = libraries
           .map(({ codegenConfig }) => codegenConfig)
