@@ -68,8 +68,8 @@ export function splitAddress(pasted: string): AddressParts {
   if (text.length > LINE_MAX) return { address: text };
   const [, words] = /^(?:\$\s*)?ssh(\s.+)$/i.exec(text) ?? [];
   const parts = words ? splitCommand(words) : splitDestination(text);
-  // In `user:password@host` the password would be stored as a username.
-  return isAddress(parts.address) && !parts.username?.includes(':')
+  // Neither `user:password` nor an unknown option may pass for a username.
+  return isAddress(parts.address) && !/[\s:]/.test(parts.username ?? '')
     ? parts
     : { address: text };
 }

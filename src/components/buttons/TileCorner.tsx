@@ -5,14 +5,14 @@ import Loader from 'lucide-react-native/icons/loader';
 import Play from 'lucide-react-native/icons/play';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, {
   type CSSAnimationProperties,
   useReducedMotion,
 } from 'react-native-reanimated';
 import type { ButtonActivity } from '../../stores/run/board';
 import { brand, darkColors } from '../../theme/colors';
-import { themedStyles } from '../../theme/theme';
+import { radius } from '../../theme/tokens';
 
 export const CORNER = 42;
 
@@ -40,7 +40,6 @@ export function TileCorner({
 }: {
   activity?: ButtonActivity;
 }): ReactNode {
-  const styles = useStyles();
   const isStill = useReducedMotion() || activity !== 'running';
   const [Icon, color] = MARKS[activity ?? 'ready'];
   const mark = <Icon color={color} size={16} strokeWidth={2.5} />;
@@ -51,11 +50,11 @@ export function TileCorner({
   );
 }
 
-const useStyles = themedStyles(({ isDark, colors }) => ({
+const styles = StyleSheet.create({
   corner: {
     position: 'absolute',
-    right: 0,
-    bottom: 0,
+    right: 1,
+    bottom: 1,
     width: CORNER,
     height: CORNER,
     alignItems: 'center',
@@ -63,6 +62,7 @@ const useStyles = themedStyles(({ isDark, colors }) => ({
     paddingTop: 6,
     paddingLeft: 6,
     borderTopLeftRadius: CORNER,
-    backgroundColor: isDark ? colors.page : brand.ink,
+    borderBottomRightRadius: radius.md - 1,
+    backgroundColor: brand.ink,
   },
-}));
+});

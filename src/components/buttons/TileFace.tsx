@@ -1,11 +1,11 @@
 import Lock from 'lucide-react-native/icons/lock';
 import Pin from 'lucide-react-native/icons/pin';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { CommandButton } from '../../model/button';
 import type { ButtonActivity } from '../../stores/run/board';
 import { brand, tileColors } from '../../theme/colors';
-import { themedStyles } from '../../theme/theme';
+import { useTheme } from '../../theme/theme';
 import { OUTLINE, radius, space } from '../../theme/tokens';
 import { Text } from '../ui/Text';
 import { CORNER, TileCorner } from './TileCorner';
@@ -24,60 +24,61 @@ export function TileFace({
   pinnedHostName,
   activity,
 }: Props): ReactNode {
-  const styles = useStyles();
+  const { isDark } = useTheme();
   const { fill, text: color } = tileColors[button.color];
   // More than this never fits, and would only cost layout time.
   const command = button.command.trim().slice(0, 80).replace(/\s+/g, ' ');
   return (
-    <View style={styles.outline}>
-      <View style={[styles.face, { backgroundColor: fill }]}>
-        <Text variant="tile" style={{ color }}>
-          {button.label}
-        </Text>
-        <Text
-          variant="mono"
-          numberOfLines={1}
-          style={[styles.command, { color }]}
-        >
-          {command}
-        </Text>
-        <View style={styles.badges}>
-          {button.requireBiometric && (
-            <Lock color={color} size={14} style={styles.icon} />
-          )}
-          {pinnedHostName !== undefined && (
-            <>
-              <Pin color={color} size={14} style={styles.icon} />
-              <Text
-                variant="smallStrong"
-                numberOfLines={1}
-                style={[styles.pin, { color }]}
-              >
-                {pinnedHostName}
-              </Text>
-            </>
-          )}
-        </View>
+    <View style={[styles.tile, { backgroundColor: fill }]}>
+      <Text variant="tile" style={{ color }}>
+        {button.label}
+      </Text>
+      <Text
+        variant="mono"
+        numberOfLines={1}
+        style={[styles.command, { color }]}
+      >
+        {command}
+      </Text>
+      <View style={styles.badges}>
+        {button.requireBiometric && (
+          <Lock color={color} size={14} style={styles.icon} />
+        )}
+        {pinnedHostName !== undefined && (
+          <>
+            <Pin color={color} size={14} style={styles.icon} />
+            <Text
+              variant="smallStrong"
+              numberOfLines={1}
+              style={[styles.pin, { color }]}
+            >
+              {pinnedHostName}
+            </Text>
+          </>
+        )}
       </View>
       <TileCorner activity={activity} />
+      <View
+        style={[styles.outline, { borderColor: isDark ? fill : brand.ink }]}
+      />
     </View>
   );
 }
 
-const useStyles = themedStyles(({ isDark, colors }) => ({
-  outline: {
+const styles = StyleSheet.create({
+  tile: {
     flexGrow: 1,
-    padding: OUTLINE,
+    minHeight: 92,
+    paddingHorizontal: 14,
+    paddingVertical: space.md,
     borderRadius: radius.md,
-    overflow: 'hidden',
-    backgroundColor: isDark ? colors.page : brand.ink,
   },
-  face: {
-    flexGrow: 1,
-    minHeight: 88,
-    paddingHorizontal: space.md,
-    paddingVertical: 10,
-    borderRadius: radius.md - OUTLINE,
+  outline: {
+    position: 'absolute',
+    inset: 0,
+    borderWidth: OUTLINE,
+    borderRadius: radius.md,
+    pointerEvents: 'none',
   },
   command: { fontSize: 11.5 },
   badges: {
@@ -91,4 +92,4 @@ const useStyles = themedStyles(({ isDark, colors }) => ({
   },
   icon: { flexShrink: 0 },
   pin: { flexShrink: 1, fontSize: 12 },
-}));
+});

@@ -1,5 +1,5 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Search from 'lucide-react-native/icons/search';
+import Server from 'lucide-react-native/icons/server';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
 import { TextInput, View } from 'react-native';
@@ -76,7 +76,7 @@ export function LogFilters({ hosts }: Pick<LogResults, 'hosts'>): ReactNode {
             hostOptions.find(({ value }) => value === filter.hostId)?.label ??
             'One host'
           }
-          icon={ChevronDown}
+          icon={Server}
           isChosen={filter.hostId !== null}
           onPress={() => setIsChoosingHost(true)}
         />

@@ -41,7 +41,7 @@ export const COMMAND_TIMEOUT: Amount = {
   label: 'Command timeout',
   meaning: 'A command that runs for longer than this is stopped.',
   range: TIMEOUT_RANGE,
-  presets: [10, 60, 300, 600],
+  presets: [10, 60, 600],
 };
 
 export const KEEP_ALIVE: Amount = {

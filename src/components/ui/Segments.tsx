@@ -74,6 +74,7 @@ export function Segments<Value extends string>({
                 }
                 style={({ pressed }) => [
                   styles.segment,
+                  role === 'radio' && styles.even,
                   pressed && styles.pressed,
                 ]}
               >
@@ -119,6 +120,7 @@ const useStyles = themedStyles(({ colors }) => ({
     minHeight: TOUCH,
     paddingVertical: space.xs,
   },
+  even: { flexBasis: 0 },
   face: {
     flexGrow: 1,
     alignItems: 'center',
