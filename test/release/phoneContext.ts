@@ -14,7 +14,7 @@ const AS_HERMES = `
  * Runs a bundle with only what React Native's host puts in an engine: timers,
  * logging and native modules. The bundle's own start-up code adds the rest.
  */
-export function runOnPhone(bundle, os) {
+export function runOnPhone(bundle, os, addNatives?) {
   const errors = [];
   let timersRun = true;
   const context = vm.createContext({
@@ -23,8 +23,8 @@ export function runOnPhone(bundle, os) {
     HermesInternal: { hasPromise: () => true },
     nativeLoggingHook: (message, level) => level > 1 && errors.push(message),
     setTimeout: (callback, delay) =>
-      Number(setTimeout(() => timersRun && callback(), delay)),
-    setInterval: (...args) => Number(setInterval(...args)),
+      Number(setTimeout(() => timersRun && callback(), delay).unref()),
+    setInterval: (...args) => Number(setInterval(...args).unref()),
     clearTimeout,
     clearInterval,
   });
@@ -53,6 +53,7 @@ export function runOnPhone(bundle, os) {
     NativeReactNativeFeatureFlagsCxx: new Proxy({}, { get: () => () => false }),
   };
 
+  addNatives?.(global);
   vm.runInContext(bundle, context, { filename: 'bundle.js' });
   const pauseTimers = () => (timersRun = false);
   return { ...global.underTest, global, tcp, errors, pauseTimers };
