@@ -38,11 +38,13 @@ function createTransport(
   const closedListeners: (() => void)[] = [];
   let running: RunningCommand | null = null;
   let loggedIn = false;
+  let ended = false;
 
   const channel = new Channel(dial, {
     onOutput: (stream, bytes) =>
       running?.[stream === STDERR ? 'stderr' : 'stdout'](bytes),
     onEnd() {
+      ended = true;
       stopWatching();
       if (loggedIn) closedListeners.splice(0).forEach(listener => listener());
     },
@@ -66,6 +68,8 @@ function createTransport(
     warm: () => channel.tell('warm'),
     probe: () => channel.call('probe'),
     async exec(command, stdout, stderr) {
+      // Passed to a socket that is about to close, it would count as maybe sent.
+      if (ended) throw sshError('linkLost');
       if (running) throw sshError('busy');
       running = { stdout, stderr, result: channel.call('exec', command) };
       try {
@@ -76,6 +80,7 @@ function createTransport(
     },
     cancel: async () => (running ? cancel(channel, running) : 'notSent'),
     disconnect() {
+      ended = true;
       closedListeners.length = 0;
       // Only the real client knows whether a command has left, so it answers.
       if (running) channel.tell('disconnect');
