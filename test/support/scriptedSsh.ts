@@ -54,7 +54,7 @@ interface ScriptedRun {
   finish(result?: Partial<ExecResult>): void;
 }
 
-export interface ScriptedSsh extends SshService {
+interface ScriptedSsh extends SshService {
   /** Changes and returns an address's script. Every address answers by default. */
   host(address: string, changes?: Partial<ScriptedHost>): ScriptedHost;
   connected: SshTarget[];

@@ -28,15 +28,14 @@ export function createRuns(stores: Omit<FlowParts, 'board' | 'claims'>): Runs {
   const { services, records, notices, prompts, lock, sessions } = stores;
   const board = createBoard();
   const claims = createClaims();
-  let lastTap = { buttonId: '', at: 0 };
+  const tappedAt = new Map<string, number>();
 
   async function tap(button: CommandButton, last?: LogEntry): Promise<void> {
     if (lock.state.getState().isLocked) return;
     const host = targetHost(records.state.getState(), button);
-    const isEcho =
-      button.id === lastTap.buttonId &&
-      Math.abs(Date.now() - lastTap.at) < DOUBLE_TAP_MS;
-    lastTap = { buttonId: button.id, at: Date.now() };
+    const sinceLast = Date.now() - (tappedAt.get(button.id) ?? 0);
+    const isEcho = Math.abs(sinceLast) < DOUBLE_TAP_MS;
+    tappedAt.set(button.id, Date.now());
     // On a busy host the flow refuses the echo itself, and says why.
     if (isEcho && host && !claims.isHeld(host.id)) return;
     await runButton({ ...stores, board, claims }, button, last);
