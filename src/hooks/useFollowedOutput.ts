@@ -1,6 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, useSyncExternalStore } from 'react';
-import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
+import type {
+  NativeScrollEvent,
+  NativeSyntheticEvent,
+  ScrollViewProps,
+} from 'react-native';
 import type { Snapshot } from '../output/types';
 import type { LiveOutput } from '../stores/run/liveOutput';
 
@@ -11,26 +15,48 @@ const ignore: LiveOutput['subscribe'] = () => () => {};
 interface FollowedOutput {
   snapshot: Snapshot;
   isFollowing: boolean;
-  onScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
+  scrollHandlers: Pick<
+    ScrollViewProps,
+    'onScroll' | 'onScrollBeginDrag' | 'onScrollEndDrag'
+  >;
 }
 
 /** Follows the output while it is in view, until the user scrolls up. */
 export function useFollowedOutput(output: LiveOutput): FollowedOutput {
   const subscribe = useIsFocused() ? output.subscribe : ignore;
-  const lastOffset = useRef(0);
+  const last = useRef({ offset: 0, end: 0 });
+  const isDragging = useRef(false);
   useEffect(() => () => output.follow(), [output]);
+
+  function onScroll({
+    nativeEvent,
+  }: NativeSyntheticEvent<NativeScrollEvent>): void {
+    const offset = nativeEvent.contentOffset.y;
+    const end =
+      nativeEvent.contentSize.height - nativeEvent.layoutMeasurement.height;
+    // The offset also falls when lines turn out shorter than the list guessed.
+    const hasScrolledUp =
+      offset < last.current.offset && end === last.current.end;
+    last.current = { offset, end };
+    if (isDragging.current) return;
+    if (end - offset < NEAR_END) output.follow();
+    else if (hasScrolledUp) output.hold();
+  }
 
   return {
     snapshot: useSyncExternalStore(subscribe, output.snapshot),
     isFollowing: useSyncExternalStore(subscribe, output.isFollowing),
-    onScroll({
-      nativeEvent: { contentOffset, contentSize, layoutMeasurement },
-    }) {
-      const gap =
-        contentSize.height - layoutMeasurement.height - contentOffset.y;
-      if (gap < NEAR_END) output.follow();
-      else if (contentOffset.y < lastOffset.current) output.hold();
-      lastOffset.current = contentOffset.y;
+    scrollHandlers: {
+      onScroll,
+      // Or new output would pull the text out from under a slow finger.
+      onScrollBeginDrag() {
+        isDragging.current = true;
+        output.hold();
+      },
+      onScrollEndDrag(event) {
+        isDragging.current = false;
+        onScroll(event);
+      },
     },
   };
 }

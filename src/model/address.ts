@@ -27,7 +27,7 @@ export function isAddress(text: string): boolean {
     .every(label => LABEL.test(label));
 }
 
-export interface AddressParts {
+interface AddressParts {
   address: string;
   port?: string;
   username?: string;

@@ -40,3 +40,8 @@ export function describeCommand({
 }: Pick<CommandButton, 'command' | 'workingDir'>): string {
   return workingDir === null ? command : `cd ${workingDir} && ${command}`;
 }
+
+/** As much of a command as could fit on one line of a tile. */
+export function commandGlimpse(command: string): string {
+  return command.trim().slice(0, 60).replace(/\s+/g, ' ');
+}

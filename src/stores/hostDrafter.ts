@@ -8,7 +8,7 @@ import type { HostDraft } from './hosts';
 import type { RecordsStore } from './records';
 
 /** Turns one editor's form into drafts, and lives no longer than the editor. */
-export interface HostDrafter {
+interface HostDrafter {
   /** Rejects with a `KeyError` if a pasted key cannot be used. */
   draft(form: HostForm, options?: KeyCheckOptions): Promise<HostDraft>;
   /** Notes trust given during a test. It holds for that address and port only. */

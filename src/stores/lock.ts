@@ -106,10 +106,10 @@ export function createLock(
       absence = null;
       // In one step, so that no frame shows the app between cover and lock.
       state.setState({ isLocked, isCovered: false });
+      void deviceAuth.method().then(method => state.setState({ method }));
 
       if (!isArriving) return;
       isArriving = false;
-      void deviceAuth.method().then(method => state.setState({ method }));
       if (isLocked) void unlock();
       else onEnter();
     }

@@ -19,7 +19,7 @@ const DAY_MS = 24 * 60 * 60_000;
 
 export interface Log {
   /** The revision grows whenever the entries change. */
-  state: StoreApi<{ revision: number }>;
+  state: StoreApi<{ revision: number; isClearing: boolean }>;
   /** Waits for the launch's purge, so no expired entry is ever shown. */
   read<Result>(query: (db: SqlDatabase) => Promise<Result>): Promise<Result>;
   /** What the log will say if the app is killed before `save`. */
@@ -42,7 +42,7 @@ export function createLog(
   prompts: Prompts,
   notices: Notices,
 ): Log {
-  const state = createStore(() => ({ revision: 0 }));
+  const state = createStore(() => ({ revision: 0, isClearing: false }));
   let opening: Promise<SqlDatabase> | undefined;
   let launchPurge: Promise<void> | undefined;
   let purgedAt = 0;
@@ -84,7 +84,9 @@ export function createLog(
       message: `This deletes ${counted(count, 'run')} for good, output included.`,
       action: 'Clear log',
     });
-    if (isAgreed) await remove();
+    if (!isAgreed) return;
+    state.setState({ isClearing: true });
+    await remove().finally(() => state.setState({ isClearing: false }));
   }
 
   async function setRetention(retentionDays: number): Promise<void> {

@@ -3,6 +3,7 @@ import {
   type Theme as NavigationTheme,
 } from '@react-navigation/native';
 import { MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { brand } from './colors';
 import type { Theme } from './theme';
 import { type } from './tokens';
 
@@ -28,8 +29,7 @@ export function toPaperTheme({ isDark, colors }: Theme): MD3Theme {
       onSurface: colors.text,
       onSurfaceVariant: colors.text,
       outline: colors.outline,
-      inverseSurface: colors.card,
-      inverseOnSurface: colors.text,
+      inverseOnSurface: brand.ink,
       backdrop: colors.scrim,
       shadow: 'transparent',
     },

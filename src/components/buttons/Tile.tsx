@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Pressable } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 import { useRecords, useStores } from '../../hooks/useStores';
-import type { CommandButton } from '../../model/button';
+import { type CommandButton, commandGlimpse } from '../../model/button';
 import { findHost } from '../../model/records';
 import { TileFace } from './TileFace';
 
@@ -25,7 +25,8 @@ export const Tile = memo(function Tile({ button, onHold }: Props): ReactNode {
   );
   const name = [
     button.label,
-    pinnedHostName && `on ${pinnedHostName}`,
+    commandGlimpse(button.command),
+    pinnedHostName && `${pinnedHostName} (pinned)`,
     button.requireBiometric && 'requires biometrics',
     activity,
   ];

@@ -2,7 +2,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import Pin from 'lucide-react-native/icons/pin';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { CommandButton } from '../../model/button';
+import { type CommandButton, commandGlimpse } from '../../model/button';
 import type { ButtonActivity } from '../../stores/run/board';
 import { brand, tileColors } from '../../theme/colors';
 import { useTheme } from '../../theme/theme';
@@ -26,8 +26,6 @@ export function TileFace({
 }: Props): ReactNode {
   const { isDark } = useTheme();
   const { fill, text: color } = tileColors[button.color];
-  // More than this never fits, and would only cost layout time.
-  const command = button.command.trim().slice(0, 80).replace(/\s+/g, ' ');
   return (
     <View style={[styles.tile, { backgroundColor: fill }]}>
       <Text variant="tile" style={{ color }}>
@@ -38,7 +36,7 @@ export function TileFace({
         numberOfLines={1}
         style={[styles.command, { color }]}
       >
-        {command}
+        {commandGlimpse(button.command)}
       </Text>
       <View style={styles.badges}>
         {button.requireBiometric && (

@@ -45,8 +45,8 @@ export function HostCard({
   const hasSecret = useHasSecret(host);
   return (
     <View style={[styles.card, isPressed && styles.pressed]}>
-      <View style={styles.row}>
-        <Text variant="heading" style={styles.fill}>
+      <View style={[styles.row, styles.title]}>
+        <Text variant="heading" style={styles.name}>
           {host.name}
         </Text>
         {isActive && (
@@ -92,6 +92,8 @@ const useStyles = themedStyles(({ colors }) => ({
   },
   pressed: { backgroundColor: colors.well },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  title: { flexWrap: 'wrap', justifyContent: 'space-between', rowGap: 0 },
+  name: { maxWidth: '100%' },
   fill: { flex: 1 },
   badge: {
     alignSelf: 'flex-start',

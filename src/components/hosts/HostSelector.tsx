@@ -10,6 +10,7 @@ import { Text } from '../ui/Text';
 
 /** Longer names step down in size: which host is active must not be cut off. */
 const TITLE_FITS = 11;
+const HEADING_FITS = 22;
 
 export function HostSelector({ active }: { active?: Host }): ReactNode {
   const { colors } = useTheme();
@@ -35,8 +36,8 @@ export function HostSelector({ active }: { active?: Host }): ReactNode {
         <Text
           variant={name.length > TITLE_FITS ? 'heading' : 'title'}
           maxFontSizeMultiplier={1.3}
-          numberOfLines={2}
-          style={styles.name}
+          numberOfLines={4}
+          style={[styles.name, name.length > HEADING_FITS && styles.long]}
         >
           {name}
         </Text>
@@ -71,5 +72,6 @@ const styles = StyleSheet.create({
   },
   pressed: { opacity: 0.6 },
   name: { flexShrink: 1 },
+  long: { fontSize: 17, lineHeight: 20 },
   chevron: { flexShrink: 0 },
 });

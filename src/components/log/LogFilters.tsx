@@ -2,7 +2,7 @@ import Search from 'lucide-react-native/icons/search';
 import Server from 'lucide-react-native/icons/server';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
-import { TextInput, View } from 'react-native';
+import { ScrollView, TextInput, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useRecords, useStores } from '../../hooks/useStores';
 import type { LogFilter } from '../../model/logEntry';
@@ -10,7 +10,7 @@ import type { LogResults } from '../../stores/logSearch';
 import { themedStyles, useTheme } from '../../theme/theme';
 import { space } from '../../theme/tokens';
 import { Button } from '../ui/Button';
-import { Chip, Chips } from '../ui/Chip';
+import { Chip } from '../ui/Chip';
 import { ChoiceSheet } from '../ui/ChoiceSheet';
 import { VERBATIM } from '../ui/Field';
 import type { Option } from '../ui/Segments';
@@ -62,7 +62,12 @@ export function LogFilters({ hosts }: Pick<LogResults, 'hosts'>): ReactNode {
           />
         )}
       </View>
-      <Chips>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.chips}
+      >
         {STATUSES.map(({ value, label }) => (
           <Chip
             key={value}
@@ -80,7 +85,7 @@ export function LogFilters({ hosts }: Pick<LogResults, 'hosts'>): ReactNode {
           isChosen={filter.hostId !== null}
           onPress={() => setIsChoosingHost(true)}
         />
-      </Chips>
+      </ScrollView>
       {isChoosingHost && (
         <ChoiceSheet
           label="Host"
@@ -97,9 +102,13 @@ export function LogFilters({ hosts }: Pick<LogResults, 'hosts'>): ReactNode {
 const useStyles = themedStyles(({ colors }) => ({
   filters: {
     gap: space.sm,
-    paddingHorizontal: space.lg,
     paddingBottom: space.md,
   },
-  box: { ...fieldBox(colors), paddingLeft: space.md },
+  box: {
+    ...fieldBox(colors),
+    marginHorizontal: space.lg,
+    paddingLeft: space.md,
+  },
+  chips: { gap: space.sm, paddingHorizontal: space.lg },
   input: { ...fieldInput(colors), paddingHorizontal: space.sm },
 }));

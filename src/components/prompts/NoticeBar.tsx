@@ -4,6 +4,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Snackbar } from 'react-native-paper';
 import { useStore } from 'zustand';
 import { useStores } from '../../hooks/useStores';
+import { brand } from '../../theme/colors';
 import { themedStyles } from '../../theme/theme';
 import { space } from '../../theme/tokens';
 import { card } from '../ui/surfaces';
@@ -41,5 +42,10 @@ export function NoticeBar(): ReactNode {
 
 const useStyles = themedStyles(({ colors }) => ({
   wrapper: { maxWidth: 480, alignSelf: 'center' },
-  bar: { ...card(colors), marginHorizontal: space.lg },
+  bar: {
+    ...card(colors),
+    marginHorizontal: space.lg,
+    borderColor: brand.ink,
+    backgroundColor: brand.yellow,
+  },
 }));

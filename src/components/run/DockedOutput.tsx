@@ -17,7 +17,7 @@ import { RunSwitcher } from './RunSwitcher';
 function Panel({ run, room }: { run: Run; room: number }): ReactNode {
   const styles = useStyles();
   const [bar, setBar] = useState(0);
-  const third = Math.min(room / 2, Math.max(260, room / 3));
+  const third = Math.min(room * 0.42, Math.max(260, room / 3));
   const { size, height, drag, cycle } = usePanelHeight(
     { bar, third, full: room - space.sm },
     run.id,

@@ -22,7 +22,9 @@ const renderLine: ListRenderItem<Line> = ({ item }) => (
 
 export function OutputText({ run }: { run: Run }): ReactNode {
   const { host, button, progress } = run;
-  const { snapshot, isFollowing, onScroll } = useFollowedOutput(run.output);
+  const { snapshot, isFollowing, scrollHandlers } = useFollowedOutput(
+    run.output,
+  );
   const list = useRef<FlashListRef<Line>>(null);
   const folder = button.workingDir === null ? '' : `:${button.workingDir}`;
 
@@ -36,10 +38,12 @@ export function OutputText({ run }: { run: Run }): ReactNode {
       <FlashList
         ref={list}
         data={snapshot.lines}
+        // By place, so that a flood redraws the same rows and moves none.
+        keyExtractor={(_, index) => String(index)}
         renderItem={renderLine}
         drawDistance={80}
-        maintainVisibleContentPosition={{ disabled: true }}
-        onScroll={onScroll}
+        maintainVisibleContentPosition={{ disabled: isFollowing }}
+        {...scrollHandlers}
         onContentSizeChange={() => keepUp?.()}
         indicatorStyle="white"
         tabIndex={0}

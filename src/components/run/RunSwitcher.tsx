@@ -21,7 +21,7 @@ export function RunSwitcher({ shownId }: { shownId: string }): ReactNode {
     >
       <View role="tablist" aria-label="Runs" style={styles.tabs}>
         {[...all].reverse().map(run => {
-          const { id, host, button, progress } = run;
+          const { id, host, progress } = run;
           const state =
             progress.phase === 'ended' ? progress.entry.status : progress.phase;
           return (
@@ -29,7 +29,6 @@ export function RunSwitcher({ shownId }: { shownId: string }): ReactNode {
               key={id}
               role="tab"
               aria-selected={id === shownId}
-              aria-label={`${host.name}, ${button.label}, ${state}`}
               onPress={() => runs.show(id)}
               style={({ pressed }) => [
                 styles.tab,

@@ -29,7 +29,7 @@ export function Chip({
       icon={Icon && (() => <Icon color={ink} size={16} />)}
       onPress={onPress}
       style={styles.chip}
-      textStyle={styles.label}
+      textStyle={[styles.label, !Icon && styles.alone]}
       maxFontSizeMultiplier={1.5}
     >
       {label}
@@ -49,13 +49,14 @@ const useStyles = themedStyles(({ colors }) => ({
     gap: space.sm,
   },
   chip: {
-    maxWidth: '100%',
     borderWidth: 1,
     borderRadius: TOUCH / 2,
     borderColor: colors.outline,
   },
+  alone: { marginLeft: 14 },
   label: {
     minHeight: 0,
+    marginRight: 14,
     marginVertical: (TOUCH - type.smallStrong.lineHeight) / 2 - 1,
   },
 }));

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsArmed } from '../../hooks/useIsArmed';
 import type { Tone } from '../../theme/colors';
 import { themedStyles } from '../../theme/theme';
-import { radius, space } from '../../theme/tokens';
+import { radius, space, TOUCH } from '../../theme/tokens';
 import { Button, type ButtonProps } from './Button';
 import { card } from './surfaces';
 import { Text } from './Text';
@@ -34,7 +34,7 @@ export function Dialog({
   const window = useWindowDimensions();
   const { top, bottom } = useSafeAreaInsets();
   const width = Math.min(MAX_WIDTH, window.width - 2 * space.lg);
-  const maxHeight = window.height - top - bottom - keyboardHeight - space.lg;
+  const maxHeight = window.height - top - bottom - keyboardHeight - TOUCH;
 
   return (
     <PaperDialog
@@ -92,6 +92,7 @@ const useStyles = themedStyles(({ colors }) => ({
     marginHorizontal: 0,
     marginTop: 0,
     borderRadius: radius.lg,
+    shadowColor: 'transparent',
   },
   frame: { marginTop: 0 },
   body: { gap: space.md, padding: space.xl, paddingBottom: space.xs },

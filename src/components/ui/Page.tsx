@@ -106,8 +106,8 @@ export function ScrollBody({ children }: { children: ReactNode }): ReactNode {
 
 const styles = StyleSheet.create({
   columns: { flex: 1, flexDirection: 'row' },
-  main: { flex: 4 },
-  beside: { flex: 3, minWidth: 280 },
+  main: { flex: 5 },
+  beside: { flex: 4, minWidth: 280 },
   column: {
     flex: 1,
     width: '100%',

@@ -1,4 +1,4 @@
-import { type ReactNode, useRef } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import {
   Pressable,
   ScrollView,
@@ -24,7 +24,10 @@ interface Props<Value> {
   style?: StyleProp<ViewStyle>;
 }
 
-/** Scrolls when the names do not fit, rather than cut them short. */
+/** This much of each neighbour stays in view, to show that there is more. */
+const PEEK = 22;
+
+/** Scrolls when the names do not fit side by side. */
 export function Segments<Value extends string>({
   label,
   role,
@@ -35,17 +38,22 @@ export function Segments<Value extends string>({
 }: Props<Value>): ReactNode {
   const styles = useStyles();
   const scroller = useRef<ScrollView>(null);
+  const [maxWidth, setMaxWidth] = useState<number>();
   const offsets = useRef(new Map<Value, number>());
 
   function choose(chosen: Value): void {
-    // Leaves the edge of each neighbour in view, to show that there is more.
-    const x = (offsets.current.get(chosen) ?? 0) - space.xxl;
+    const x = (offsets.current.get(chosen) ?? 0) - PEEK;
     scroller.current?.scrollTo({ x: Math.max(0, x) });
     onChange(chosen);
   }
 
   return (
-    <View style={[styles.track, style]}>
+    <View
+      style={[styles.track, style]}
+      onLayout={({ nativeEvent }) =>
+        setMaxWidth(Math.max(TOUCH, nativeEvent.layout.width - 2 * PEEK))
+      }
+    >
       <ScrollView
         ref={scroller}
         horizontal
@@ -74,7 +82,7 @@ export function Segments<Value extends string>({
                 }
                 style={({ pressed }) => [
                   styles.segment,
-                  role === 'radio' && styles.even,
+                  role === 'radio' ? styles.even : { maxWidth },
                   pressed && styles.pressed,
                 ]}
               >
@@ -82,6 +90,7 @@ export function Segments<Value extends string>({
                   <Text
                     variant="strong"
                     tone="soft"
+                    numberOfLines={1}
                     style={[styles.label, isChosen && styles.chosenLabel]}
                   >
                     {option.label}
