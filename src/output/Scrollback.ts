@@ -8,6 +8,8 @@ export const SCROLLBACK_CHARACTERS = TAIL_BYTES;
 /** The drawings of a line between its first and its last. */
 const REDRAWN = /\r[^\r\n][^\n]*\r(?=[^\r\n])/g;
 
+const OTHER = { stdout: 'stderr', stderr: 'stdout' } as const;
+
 /**
  * The newest text of both streams, with redrawn lines replaced. Positions count
  * characters from the start of the run. A span here may hold many lines, so
@@ -23,8 +25,10 @@ export class Scrollback {
 
   private changedAt: number;
   private readonly spans: Span[] = [];
-  /** How many of the last spans make up the unfinished line. */
-  private openSpans = 0;
+  /** Removed once a write, since removing them moves all the others. */
+  private trimmedSpans = 0;
+  /** How many spans from the end each stream's part of the last line began. */
+  private readonly openSpans = { stdout: 0, stderr: 0 };
   private readonly hasReturned = { stdout: false, stderr: false };
   private readonly decoders = {
     stdout: new StreamDecoder('stdout'),
@@ -36,17 +40,22 @@ export class Scrollback {
     this.clearedAt = clearedAt;
   }
 
+  /** Its successor when output is passed over, for which one position stands. */
+  afterGap(): Scrollback {
+    return new Scrollback(this.end + 1, this.clearedAt);
+  }
+
   write(chunks: readonly Chunk[]): void {
     chunks.forEach(({ stream, bytes, isUnseen }) =>
       this.print(stream, this.decoders[stream].write(bytes, isUnseen)),
     );
-    this.trim();
+    this.discardOldest();
   }
 
   flush(): void {
     this.print('stdout', this.decoders.stdout.end());
     this.print('stderr', this.decoders.stderr.end());
-    this.trim();
+    this.discardOldest();
   }
 
   /** The first position that may have changed since the last call. */
@@ -85,34 +94,37 @@ export class Scrollback {
     // A carriage return does nothing until text follows it on the same line.
     if (this.hasReturned[stream]) {
       this.hasReturned[stream] = false;
-      if (!text.startsWith('\n')) this.eraseLine(span.isStderr);
+      if (!text.startsWith('\n')) this.eraseLine(stream);
     }
     this.end += text.length;
     const lineStart = text.lastIndexOf('\n') + 1;
-    if (lineStart === 0 || lineStart === text.length) {
-      this.spans.push(span);
-      this.openSpans = lineStart === 0 ? this.openSpans + 1 : 0;
-    } else {
-      this.spans.push(
-        withText(span, text.slice(0, lineStart)),
-        withoutStart(span, lineStart),
-      );
-      this.openSpans = 1;
-    }
+    if (lineStart === 0) return this.extendLine(stream, span);
+    this.spans.push(withText(span, text.slice(0, lineStart)));
+    this.openSpans.stdout = this.openSpans.stderr = 0;
+    if (lineStart < text.length)
+      this.extendLine(stream, withoutStart(span, lineStart));
+  }
+
+  private extendLine(stream: StreamName, span: Span): void {
+    this.spans.push(span);
+    this.openSpans[stream]++;
+    if (this.openSpans[OTHER[stream]] > 0) this.openSpans[OTHER[stream]]++;
   }
 
   /** Spares the other stream: curl's meter must not wipe out curl's answer. */
-  private eraseLine(isStderr: boolean): void {
+  private eraseLine(stream: StreamName): void {
     this.trim();
-    const line = this.spans.splice(this.spans.length - this.openSpans);
+    const { openSpans } = this;
+    const other = OTHER[stream];
+    const line = this.spans.splice(this.spans.length - openSpans[stream]);
     line.forEach(span => (this.end -= span.text.length));
-    this.openSpans = 0;
+    openSpans[stream] = 0;
+    openSpans[other] = Math.max(0, openSpans[other] - line.length);
     this.changedAt = Math.min(this.changedAt, this.end);
     if (this.end === this.start) this.firstLineStart = this.start;
     line.forEach(span => {
-      if (span.isStderr !== isStderr) {
-        this.spans.push(span);
-        this.openSpans++;
+      if (span.isStderr === (other === 'stderr')) {
+        this.extendLine(other, span);
         this.end += span.text.length;
       } else if (this.clearedAt > this.end) {
         this.clearedAt -= span.text.length;
@@ -120,12 +132,17 @@ export class Scrollback {
     });
   }
 
+  private discardOldest(): void {
+    this.trim();
+    this.spans.splice(0, this.trimmedSpans);
+    this.trimmedSpans = 0;
+  }
+
   private trim(): void {
     const limit = this.end - SCROLLBACK_CHARACTERS;
     if (this.start >= limit) return;
-    let dropped = 0;
     while (this.start < limit) {
-      const span = this.spans[dropped]!;
+      const span = this.spans[this.trimmedSpans]!;
       const { text } = span;
       const excess = limit - this.start;
       const cut =
@@ -133,11 +150,13 @@ export class Scrollback {
       const lineEnd = text.lastIndexOf('\n', cut - 1);
       if (lineEnd >= 0) this.firstLineStart = this.start + lineEnd + 1;
       this.start += cut;
-      if (cut === text.length) dropped++;
-      else this.spans[dropped] = withoutStart(span, cut);
+      if (cut === text.length) this.trimmedSpans++;
+      else this.spans[this.trimmedSpans] = withoutStart(span, cut);
     }
-    this.spans.splice(0, dropped);
-    this.openSpans = Math.min(this.openSpans, this.spans.length);
+    const { openSpans } = this;
+    const left = this.spans.length - this.trimmedSpans;
+    openSpans.stdout = Math.min(openSpans.stdout, left);
+    openSpans.stderr = Math.min(openSpans.stderr, left);
   }
 }
 

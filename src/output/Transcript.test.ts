@@ -1,4 +1,4 @@
-import { SCROLLBACK_LINES, Transcript } from './Transcript';
+import { MAX_DECODED_BYTES, SCROLLBACK_LINES, Transcript } from './Transcript';
 
 const MARKER = '[Earlier output truncated]\n';
 
@@ -80,6 +80,18 @@ describe('style', () => {
       { text: 'oh', color: null, bold: false, isStderr: true },
       { text: 'é', color: 'green', bold: false, isStderr: false },
     ]);
+  });
+
+  test('each stream redraws only its own part of a line', () => {
+    const transcript = written();
+    ['a', 'B', 'c', 'D', '\re', 'F', 'g'].forEach((chunk, index) =>
+      write(transcript, chunk, index % 2 ? 'stderr' : 'stdout'),
+    );
+    expect(transcript.tail()).toBe('BDeFg');
+    write(transcript, '\rH', 'stderr');
+    expect(transcript.tail()).toBe('egH');
+    write(transcript, '\ri');
+    expect(transcript.tail()).toBe('Hi');
   });
 
   test('a meter on stderr does not wipe out stdout', () => {
@@ -172,8 +184,26 @@ describe('a flood', () => {
   });
 
   test.each(['\0', '\r', '\x1b[0m'])('of %j hides nothing', filler => {
-    const chunks = Array(20).fill(filler.repeat(10_000));
+    const chunks = Array(20).fill(filler.repeat(8000 / filler.length));
     expect(written('a\nb', ...chunks).tail()).toBe('a\nb');
+  });
+
+  test('of codes beyond the decoder’s reach is marked as cut', () => {
+    const transcript = written('a\n', '\0'.repeat(MAX_DECODED_BYTES));
+    expect(transcript.snapshot()).toEqual({ lines: [], isCut: true });
+    write(transcript, 'Done\n');
+    expect(transcript.tail()).toBe(`${MARKER}Done\n`);
+  });
+
+  test('can be glimpsed, which loses nothing', () => {
+    const transcript = written(numbers(10_000));
+    const { lines, isCut } = transcript.glimpse();
+    expect(isCut).toBe(true);
+    expect(lines.length).toBeGreaterThan(60);
+    expect(lines.map(line => line.spans[0].text)).toEqual(
+      rows(transcript).slice(-lines.length),
+    );
+    expect(transcript.tail()).toBe(numbers(10_000));
   });
 
   test('that nobody reads is not all kept', () => {
@@ -181,7 +211,7 @@ describe('a flood', () => {
     const chunk = Buffer.from('y\n'.repeat(16_384));
     for (let count = 0; count < 1000; count++)
       transcript.write('stdout', chunk);
-    expect(transcript.backlog.length * chunk.length).toBeLessThan(9e6);
+    expect(transcript.backlog.length * chunk.length).toBeLessThan(5e6);
     transcript.end();
     expect(transcript.backlog).toEqual([]);
     expect(rows(transcript)).toEqual(Array(SCROLLBACK_LINES).fill('y'));

@@ -8,41 +8,49 @@ import type { Chunk, Snapshot, StreamName } from './types';
 export const SCROLLBACK_LINES = 1000;
 
 /** Bytes wait undecoded until they are read, or until there are this many. */
-const MAX_BACKLOG_BYTES = 8 * 1024 * 1024;
-const MAX_BACKLOG_CHUNKS = 4096;
+const MAX_BACKLOG_BYTES = 4 * 1024 * 1024;
+const MAX_BACKLOG_CHUNKS = 1024;
+
+/** Decoding is slow on a phone, so no read reaches further back than this. */
+export const MAX_DECODED_BYTES = 160 * 1024;
+
+/** Enough to fill a screen, and to tell how much of a flood is text. */
+const GLIMPSE_BYTES = 6144;
+const GLIMPSE_LINES = 80;
 
 /**
  * Decoding that starts mid-stream may start inside a character or an escape
  * sequence, so this many of its first characters must scroll away.
  */
 const RUN_UP = 2048;
-const SCREENFUL = SCROLLBACK_CHARACTERS + 2 * RUN_UP;
+const SCREENFUL = SCROLLBACK_CHARACTERS + 4 * RUN_UP;
 
 /**
  * The output of one run. When more arrives between two reads than the
- * scrollback holds, only the end is decoded. The text is the same either way,
- * but a colour set before the first row shown can be missed, and a line that
- * began before it folds at other places.
+ * scrollback holds, only the end is decoded. A colour set before the first row
+ * shown can then be missed, a line that began before it folds at other places,
+ * and output that is mostly codes may not fill the scrollback.
  */
 export class Transcript {
   private backlog: Chunk[] = [];
   private backlogBytes = 0;
-  /** How many bytes of this run's output it takes to fill the scrollback. */
-  private screenfulBytes = 2 * SCREENFUL;
   private scrollback = new Scrollback();
   private shown: Snapshot = { lines: [], isCut: false };
   private isStale = false;
 
   /** Keeps `bytes`, which the caller must not change afterwards. */
   write(stream: StreamName, bytes: Uint8Array): void {
-    this.backlog.push({ stream, bytes });
-    this.backlogBytes += bytes.length;
+    // A plain view, since a phone's Buffer wraps each search in slow checks.
+    const { buffer, byteOffset, length } = bytes;
+    const view = new Uint8Array(buffer, byteOffset, length);
+    this.backlog.push({ stream, bytes: view });
+    this.backlogBytes += length;
     this.isStale = true;
     if (
       this.backlogBytes >= MAX_BACKLOG_BYTES ||
       this.backlog.length >= MAX_BACKLOG_CHUNKS
     ) {
-      this.catchUp();
+      this.shrinkBacklog();
     }
   }
 
@@ -59,12 +67,25 @@ export class Transcript {
     this.catchUp();
     const previous = this.shown.lines;
     const lines = updateRows(previous, this.scrollback, SCROLLBACK_LINES);
-    const isCut = (lines[0]?.key ?? 0) > this.scrollback.clearedAt;
+    const { start, clearedAt } = this.scrollback;
+    const isCut = (lines[0]?.key ?? start) > clearedAt;
     const isSame =
+      isCut === this.shown.isCut &&
       lines.length === previous.length &&
       lines.every((line, index) => line === previous[index]);
     if (!isSame) this.shown = { lines, isCut };
     return this.shown;
+  }
+
+  /** A screenful of the newest rows, at a fraction of a snapshot's cost. */
+  glimpse(): Snapshot {
+    const { chunks, isWhole } = newestChunks(this.backlog, GLIMPSE_BYTES);
+    if (isWhole) return this.snapshot();
+    const newest = new Scrollback();
+    newest.write(markUnseen(chunks, GLIMPSE_LINES));
+    // The first row may have begun inside a character or an escape sequence.
+    const lines = updateRows([], newest, GLIMPSE_LINES).slice(1);
+    return { lines, isCut: true };
   }
 
   /** What the panel holds, as plain text. */
@@ -88,6 +109,15 @@ export class Transcript {
     if (this.shown.lines.length > 0) this.shown = { lines: [], isCut: false };
   }
 
+  /** Drops the older half undecoded, unless a read could still reach it. */
+  private shrinkBacklog(): void {
+    const newer = this.backlog.slice(Math.floor(this.backlog.length / 2));
+    if (newestChunks(newer, MAX_DECODED_BYTES).isWhole) return this.catchUp();
+    this.backlog = newer;
+    this.backlogBytes = newer.reduce((sum, { bytes }) => sum + bytes.length, 0);
+    this.scrollback = this.scrollback.afterGap();
+  }
+
   private catchUp(): void {
     const isFlood = this.backlogBytes > SCREENFUL;
     if (isFlood) this.decodeNewest();
@@ -98,21 +128,18 @@ export class Transcript {
 
   /** Reaches further back until the scrollback is full or the backlog is spent. */
   private decodeNewest(): void {
-    const { end, clearedAt } = this.scrollback;
-    for (let attempt = 1; ; attempt++) {
-      const tried = this.screenfulBytes;
-      const { chunks, isWhole } = newestChunks(this.backlog, tried);
+    const { end } = this.scrollback;
+    for (let size = GLIMPSE_BYTES; ;) {
+      const { chunks, isWhole } = newestChunks(this.backlog, size);
       if (isWhole) return this.scrollback.write(chunks);
-      const fresh = new Scrollback(end, clearedAt);
+      const fresh = this.scrollback.afterGap();
       fresh.write(markUnseen(chunks, SCROLLBACK_LINES));
-      const scale = Math.min(8, SCREENFUL / (fresh.end - end));
-      if (fresh.start - end >= RUN_UP) {
-        this.screenfulBytes = Math.ceil(tried * scale);
+      if (fresh.start - end > RUN_UP || size === MAX_DECODED_BYTES) {
         this.scrollback = fresh;
         return;
       }
-      // Uneven output defeats the estimate, so each miss reaches further.
-      this.screenfulBytes = Math.ceil(tried * scale * attempt);
+      const scale = Math.max(2, SCREENFUL / (fresh.end - end));
+      size = Math.min(MAX_DECODED_BYTES, Math.ceil(size * scale));
     }
   }
 }

@@ -1,44 +1,65 @@
 import { StreamDecoder } from './StreamDecoder';
-import type { Chunk } from './types';
+import type { Chunk, StreamName } from './types';
 
 const LINE_FEED = 10;
 const CARRIAGE_RETURN = 13;
 
-/** Enough for several frames of a progress bar, so that its colours settle. */
-const REDRAW_BYTES = 2048;
+/** A line this long may be a progress bar, and worth passing over. */
+const LONG_LINE_BYTES = 2048;
+/** More than the codes with which a bar's last frame may tidy up. */
+const FRAME_BYTES = 32;
 
-/** The end of a chunk from a carriage return on, if that redraws the line. */
-function findRedraw({ stream, bytes }: Chunk): Uint8Array | null {
-  const start = bytes.indexOf(
+/** The end of a line from a carriage return on, if that redraws the line. */
+function findRedraw(stream: StreamName, line: Uint8Array): Uint8Array | null {
+  const start = line.lastIndexOf(
     CARRIAGE_RETURN,
-    Math.max(0, bytes.length - REDRAW_BYTES),
+    Math.max(0, line.length - FRAME_BYTES),
   );
   if (start < 0) return null;
-  const redraw = bytes.subarray(start);
+  const redraw = line.subarray(start);
   const spans = new StreamDecoder(stream).write(redraw);
-  return spans.some(span => /[^\r]/.test(span.text)) ? redraw : null;
+  return spans.some(span => /[^\r\n]/.test(span.text)) ? redraw : null;
+}
+
+/** The last few lines of `bytes`, or else the end of its last line. */
+function lastPiece(
+  stream: StreamName,
+  bytes: Uint8Array,
+  isWholeChunk: boolean,
+): { piece: Uint8Array; isRedraw: boolean } {
+  const end = bytes.subarray(-LONG_LINE_BYTES);
+  const lineStart = end.indexOf(LINE_FEED) + 1;
+  if (lineStart > 0 && lineStart < end.length) {
+    return { piece: end.subarray(lineStart), isRedraw: false };
+  }
+  const isLong = end.length === LONG_LINE_BYTES || (isWholeChunk && !lineStart);
+  const redraw = isLong ? findRedraw(stream, end) : null;
+  return { piece: redraw ?? end, isRedraw: redraw !== null };
 }
 
 /**
- * The newest `limit` bytes, passing over chunks that a later one redraws.
- * `isWhole` says that nothing else was left out.
+ * The newest `limit` bytes, passing over what a long line redraws. `isWhole`
+ * says that nothing else was left out.
  */
 export function newestChunks(
   backlog: readonly Chunk[],
   limit: number,
 ): { chunks: Chunk[]; isWhole: boolean } {
   const chunks: Chunk[] = [];
-  let redrawn: Chunk['stream'] | null = null;
+  let redrawn: StreamName | null = null;
   let room = limit;
   for (let index = backlog.length - 1; index >= 0 && room > 0; index--) {
-    const chunk = backlog[index]!;
-    const isWithinLine = !chunk.bytes.includes(LINE_FEED);
-    if (isWithinLine && chunk.stream === redrawn) continue;
-    const redraw = isWithinLine ? findRedraw(chunk) : null;
-    redrawn = redraw ? chunk.stream : null;
-    const bytes = (redraw ?? chunk.bytes).subarray(-room);
-    chunks.push({ stream: chunk.stream, bytes });
-    room -= bytes.length;
+    const { stream, bytes } = backlog[index]!;
+    for (let end = bytes.length; end > 0 && room > 0;) {
+      if (stream === redrawn) end = bytes.lastIndexOf(LINE_FEED, end - 1) + 1;
+      if (end === 0) break;
+      const rest = bytes.subarray(0, end);
+      const { piece, isRedraw } = lastPiece(stream, rest, end === bytes.length);
+      chunks.push({ stream, bytes: piece.subarray(-room) });
+      redrawn = isRedraw ? stream : null;
+      room -= piece.length;
+      end -= piece.length;
+    }
   }
   return { chunks: chunks.reverse(), isWhole: room > 0 };
 }

@@ -29,7 +29,7 @@ function nearestColor(red = 0, green = 0, blue = 0): AnsiColor | null {
 }
 
 /** xterm's 256: 16 basic colours, a cube of 6 × 6 × 6, then 24 greys. */
-function paletteColor(index = 0): AnsiColor | null {
+function paletteColor(index: number): AnsiColor | null {
   if (index < 16) return basicColor(index % 8);
   if (index >= 232) {
     const level = 8 + (index - 232) * 10;
@@ -41,9 +41,10 @@ function paletteColor(index = 0): AnsiColor | null {
 
 /** Takes `5, index` or `2, red, green, blue` off the front of `values`. */
 function takeColor(values: string[]): AnsiColor | null {
-  return Number(values.shift()) === 5
-    ? paletteColor(...values.splice(0, 1).map(Number))
-    : nearestColor(...values.splice(0, 3).map(Number));
+  const take = (): number => Number(values.shift() ?? 0);
+  return take() === 5
+    ? paletteColor(take())
+    : nearestColor(take(), take(), take());
 }
 
 /** What `ESC [ parameters m` does to colour and weight (ECMA-48, 8.3.117). */
@@ -51,8 +52,8 @@ export function parseStyle(parameters: string): StyleChange {
   const change: StyleChange = {};
   const queue = parameters.split(';');
   for (let next = queue.shift(); next !== undefined; next = queue.shift()) {
-    const [first, ...details] = next.split(':');
-    const code = Number(first);
+    const details = next.split(':');
+    const code = Number(details.shift());
     if (code === 0 || code === 39) change.color = null;
     if (code === 0 || code === 1 || code === 22) change.bold = code === 1;
     if ((code >= 30 && code <= 37) || (code >= 90 && code <= 97)) {

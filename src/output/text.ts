@@ -1,4 +1,3 @@
-import { Buffer } from 'buffer';
 import type { Span } from './types';
 
 export const TAIL_BYTES = 65_536;
@@ -20,12 +19,15 @@ export function characterBoundary(text: string, index: number): number {
 
 /** The longest end of `text` that fits in `limit` bytes of UTF-8. */
 function lastBytes(text: string, limit: number): string {
-  // Encoding is slow on the phone, and most output has no need of it.
-  if (/^[\t\n -~]*$/.test(text)) return text.slice(-limit);
-  const bytes = Buffer.from(text);
-  let start = Math.max(0, bytes.length - limit);
-  while (((bytes[start] ?? 0) & 0xc0) === 0x80) start++;
-  return text.slice(bytes.toString('utf8', 0, start).length);
+  let room = limit;
+  for (let index = text.length - 1; index >= 0; index--) {
+    const unit = text.charCodeAt(index);
+    // Each half of a surrogate pair stands for two of its four bytes.
+    room -=
+      unit < 0x80 ? 1 : unit < 0x800 || (unit & 0xf800) === 0xd800 ? 2 : 3;
+    if (room < 0) return text.slice(characterBoundary(text, index + 1));
+  }
+  return text;
 }
 
 /** As much of the end of `text` as the log keeps, marked if any is missing. */

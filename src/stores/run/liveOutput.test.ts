@@ -25,10 +25,13 @@ test.each([
   ['it calms', () => jest.runAllTimers()],
   ['the run ends', output => output.end()],
   ['the user scrolls back', output => output.hold()],
-])('shows a screenful of a flood, and all of the scrollback when %s', (_, act) => {
-  const output = createLiveOutput();
-  output.write('stdout', FLOOD);
-  expect(output.snapshot().lines.length).toBeLessThan(100);
-  act(output);
-  expect(output.snapshot().lines).toHaveLength(SCROLLBACK_LINES);
-});
+])(
+  'shows a screenful of a flood, and all of the scrollback when %s',
+  (_, act) => {
+    const output = createLiveOutput();
+    output.write('stdout', FLOOD);
+    expect(output.snapshot().lines.length).toBeLessThan(100);
+    act(output);
+    expect(output.snapshot().lines).toHaveLength(SCROLLBACK_LINES);
+  },
+);
