@@ -11,7 +11,8 @@ const withConstants = values => inert({ getConstants: () => values });
 
 test('the release bundle draws Home, and does not start SSH', async () => {
   const drawn = [];
-  // What `npm run bundle` handed to the Hermes compiler.
+  // What `npm run bundle` handed to the Hermes compiler. Not Android's, which
+  // ssh.test.ts overwrites with its own.
   const bundle = read('build/generated/ios/index.bundle');
 
   const phone = runOnPhone(bundle, 'ios', global => {
