@@ -5,7 +5,7 @@ import { serverTraits } from './serverTraits';
 import type { Client } from './ssh2Types';
 
 /** A server heard from this recently is taken to be there. */
-const FRESH_MS = 5000;
+export const FRESH_MS = 5000;
 /** How long a server that owes a reply may be silent while the user waits. */
 const REPLY_MS = 3000;
 /** Time for the last packets, a TERM among them, to leave on disconnect. */
