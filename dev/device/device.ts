@@ -94,6 +94,10 @@ export function createDevice(storage: KeyValueStore): Device {
     change(settings) {
       storage.set('settings', JSON.stringify({ ...stored(), ...settings }));
       state.setState(settings);
+      // A phone's biometrics cannot change while the app is in front.
+      if (!settings.authMethod || state.getState().phase !== 'active') return;
+      state.setState({ phase: 'inactive' });
+      state.setState({ phase: 'active' });
     },
     goToBackground,
     comeBack,

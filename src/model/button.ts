@@ -43,5 +43,8 @@ export function describeCommand({
 
 /** As much of a command as could fit on one line of a tile. */
 export function commandGlimpse(command: string): string {
-  return command.trim().slice(0, 60).replace(/\s+/g, ' ');
+  return command
+    .trim()
+    .slice(0, 60)
+    .replace(/\s*\n\s*/g, ' ↵ ');
 }

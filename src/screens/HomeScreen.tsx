@@ -3,6 +3,7 @@ import { ButtonGrid } from '../components/buttons/ButtonGrid';
 import { GroupBar } from '../components/groups/GroupBar';
 import { AddHostButton } from '../components/hosts/AddHostButton';
 import { ConnectionHeader } from '../components/hosts/ConnectionHeader';
+import { ConnectionProblem } from '../components/hosts/ConnectionProblem';
 import { DockedOutput } from '../components/run/DockedOutput';
 import { SideOutput } from '../components/run/SideOutput';
 import { EmptyState } from '../components/ui/EmptyState';
@@ -20,28 +21,23 @@ export function HomeScreen(): ReactNode {
     (groups.find(group => group.id === chosenId) ?? groups[0])?.id ?? '';
   useRunAnnouncements();
 
-  const buttons = (
-    <>
-      <ConnectionHeader />
-      <GroupBar groupId={groupId} onChange={setChosenId} />
-      {hasHost ? (
-        <ButtonGrid groupId={groupId} />
-      ) : (
-        <EmptyState
-          title="Add a host first"
-          message="Save a server you reach over SSH, then give its commands a button each."
-        >
-          <AddHostButton />
-        </EmptyState>
-      )}
-    </>
-  );
-
-  return isSplit ? (
-    <TabPage beside={hasHost && <SideOutput />}>{buttons}</TabPage>
-  ) : (
-    <TabPage>
-      <DockedOutput>{buttons}</DockedOutput>
+  return (
+    <TabPage beside={isSplit && hasHost && <SideOutput />}>
+      <DockedOutput isShown={!isSplit}>
+        <ConnectionHeader />
+        <GroupBar groupId={groupId} onChange={setChosenId} />
+        {hasHost ? (
+          <ButtonGrid groupId={groupId} />
+        ) : (
+          <EmptyState
+            title="Add a host first"
+            message="Save a server you reach over SSH, then give its commands a button each."
+          >
+            <AddHostButton />
+          </EmptyState>
+        )}
+        <ConnectionProblem />
+      </DockedOutput>
     </TabPage>
   );
 }

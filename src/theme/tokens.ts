@@ -41,11 +41,5 @@ export const type = {
     letterSpacing: 0.7,
     textTransform: 'uppercase',
   },
-  // A ligature would draw `--` or `>=` as something that was never typed.
-  mono: {
-    fontFamily: fonts.mono,
-    fontSize: 12.5,
-    lineHeight: 19,
-    fontVariant: ['no-common-ligatures', 'no-contextual'],
-  },
+  mono: { fontFamily: fonts.mono, fontSize: 12.5, lineHeight: 19 },
 } satisfies Record<string, TextStyle>;

@@ -11,7 +11,7 @@ import {
   region,
   tab,
   text,
-} from './steps';
+} from './support/steps';
 import { openApp } from './support/app';
 import { expect, test } from './support/test';
 

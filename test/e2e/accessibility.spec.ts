@@ -1,8 +1,8 @@
 // Each stop also leaves a picture in test-results/. TOUR_SIZE=320x568 tries
 // another window.
-import axe from 'axe-core';
+import { axeViolations } from './support/axe';
 import { expect, test } from './support/test';
-import { tourEmptyApp, tourFullApp } from './tour';
+import { tourEmptyApp, tourFullApp } from './support/tour';
 
 const [width, height] = (process.env.TOUR_SIZE ?? '390x844')
   .split('x')
@@ -36,18 +36,10 @@ for (const colorScheme of ['light', 'dark'] as const) {
               `${colorScheme} ${kind} ${number} ${name}.png`,
             ),
           });
-          await page.evaluate(axe.source);
-          const { violations } = await page.evaluate(() =>
-            window.axe.run({ resultTypes: ['violations'] }),
+          const serious = (await axeViolations(page)).filter(line =>
+            /^(serious|critical)/.test(line),
           );
-          const serious = violations
-            .filter(
-              ({ impact }) => impact === 'serious' || impact === 'critical',
-            )
-            .flatMap(({ id, nodes }) =>
-              nodes.map(node => `${name}: ${id}: ${node.html}`),
-            );
-          expect.soft(serious).toEqual([]);
+          expect.soft(serious, name).toEqual([]);
         });
       });
     }

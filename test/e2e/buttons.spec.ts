@@ -11,7 +11,7 @@ import {
   setAmount,
   tab,
   toggle,
-} from './steps';
+} from './support/steps';
 import { openApp } from './support/app';
 import { expect, test } from './support/test';
 

@@ -13,7 +13,7 @@ import {
   radio,
   tab,
   text,
-} from './steps';
+} from './support/steps';
 import { openApp } from './support/app';
 import { expect, test } from './support/test';
 

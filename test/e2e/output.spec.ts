@@ -1,5 +1,13 @@
 import { readFileSync, writeFileSync } from 'node:fs';
-import { button, drag, item, logRows, output, tab, text } from './steps';
+import {
+  button,
+  drag,
+  item,
+  logRows,
+  output,
+  tab,
+  text,
+} from './support/steps';
 import { openApp } from './support/app';
 import { expect, test } from './support/test';
 
@@ -161,4 +169,25 @@ test('loses the network mid-run, and then fails fast', async ({
   await expect(text(page, 'Disconnected')).toBeVisible();
   await button(page, 'Connect').click();
   await expect(text(page, 'No network connection')).toBeVisible();
+});
+
+test('a double tap on Cancel does not run the tile under the dialog', async ({
+  page,
+  startServer,
+}) => {
+  const others = Array(20).fill({ label: 'Other', command: 'true' });
+  await openApp(page, {
+    hosts: [(await startServer()).trustedHost('nas')],
+    buttons: [
+      { label: 'Job', command: 'true', confirmBeforeRun: true },
+      ...others,
+    ],
+  });
+  await item(page, 'Job').click();
+  await button(page, 'Cancel').dblclick({ delay: 20 });
+  await item(page, 'Job').click();
+  await button(page, 'Run').click();
+  await expect(output(page)).toContainText('Exit 0');
+  await tab(page, 'Log').click();
+  await expect(logRows(page)).toHaveText([/^Job/]);
 });

@@ -9,7 +9,7 @@ import {
   setAmount,
   tab,
   toggle,
-} from './steps';
+} from './support/steps';
 import { openApp } from './support/app';
 import { expect, test } from './support/test';
 

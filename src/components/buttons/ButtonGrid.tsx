@@ -2,6 +2,7 @@ import { FlashList, type ListRenderItem } from '@shopify/flash-list';
 import { type ReactNode, useCallback, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
+import { useIsJustUncovered } from '../../hooks/useIsJustUncovered';
 import { useRecords } from '../../hooks/useStores';
 import type { CommandButton } from '../../model/button';
 import { buttonsIn } from '../../model/records';
@@ -15,6 +16,7 @@ export function ButtonGrid({ groupId }: { groupId: string }): ReactNode {
   const buttons = useRecords(
     useShallow(records => buttonsIn(records, groupId)),
   );
+  const isJustUncovered = useIsJustUncovered();
   const window = useWindowDimensions();
   const [width, setWidth] = useState(window.width);
   const [heldId, setHeldId] = useState<string>();
@@ -37,7 +39,7 @@ export function ButtonGrid({ groupId }: { groupId: string }): ReactNode {
   if (buttons.length === 0) return <NoButtons groupId={groupId} />;
   return (
     <View
-      style={styles.grid}
+      style={[styles.grid, isJustUncovered && styles.deaf]}
       onLayout={({ nativeEvent }) =>
         setWidth(nativeEvent.layout.width || width)
       }
@@ -69,6 +71,7 @@ export function ButtonGrid({ groupId }: { groupId: string }): ReactNode {
 
 const styles = StyleSheet.create({
   grid: { flex: 1 },
+  deaf: { pointerEvents: 'none' },
   content: { paddingHorizontal: space.md },
   cell: { flexGrow: 1, padding: space.xs },
   tip: { padding: space.md, paddingBottom: space.xl, textAlign: 'center' },

@@ -7,6 +7,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useRecords, useStores } from '../../hooks/useStores';
 import { type CommandButton, describeCommand } from '../../model/button';
 import { duplicateButton, putButton, swapButtons } from '../../model/edits';
@@ -27,6 +28,8 @@ export function ButtonSheet({ button, siblings, onClosed }: Props): ReactNode {
   const { records, buttons } = useStores();
   const groups = useRecords(({ groups }) => groups);
   const index = siblings.indexOf(button);
+  const position = `Position ${index + 1} of ${siblings.length}`;
+  useAnnouncement(position);
   const moves = [
     { label: 'Move earlier', icon: ArrowLeft, other: siblings[index - 1] },
     { label: 'Move later', icon: ArrowRight, other: siblings[index + 1] },
@@ -41,10 +44,10 @@ export function ButtonSheet({ button, siblings, onClosed }: Props): ReactNode {
         <Text
           variant="label"
           tone="faint"
-          aria-live="polite"
+
           style={styles.place}
         >
-          Position {index + 1} of {siblings.length}
+          {position}
         </Text>
         {moves.map(({ other, ...move }) => (
           <Button

@@ -1,6 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Pressable } from 'react-native-gesture-handler';
+import { Touchable } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 import { useRecords, useStores } from '../../hooks/useStores';
 import { type CommandButton, commandGlimpse } from '../../model/button';
@@ -8,7 +8,7 @@ import { findHost } from '../../model/records';
 import { TileFace } from './TileFace';
 
 const ACTIONS = [
-  { name: 'activate' },
+  { name: 'activate', label: 'Run' },
   { name: 'options', label: 'Edit, move or delete' },
 ];
 
@@ -41,7 +41,8 @@ export const Tile = memo(function Tile({ button, onHold }: Props): ReactNode {
   }
 
   return (
-    <Pressable
+    <Touchable
+      accessible
       accessibilityRole="button"
       accessibilityLabel={name.filter(Boolean).join(', ')}
       accessibilityActions={ACTIONS}
@@ -51,18 +52,19 @@ export const Tile = memo(function Tile({ button, onHold }: Props): ReactNode {
       onPressIn={() => runs.anticipate(button)}
       onPress={run}
       onLongPress={hold}
-      style={({ pressed }) => [styles.tile, pressed && styles.pressed]}
+      delayLongPress={450}
+      activeScale={0.96}
+      style={styles.tile}
     >
       <TileFace
         button={button}
         pinnedHostName={pinnedHostName}
         activity={activity}
       />
-    </Pressable>
+    </Touchable>
   );
 });
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1 },
-  pressed: { transform: [{ scale: 0.97 }] },
 });

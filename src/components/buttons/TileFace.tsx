@@ -67,6 +67,7 @@ const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
     minHeight: 92,
+    cursor: 'pointer',
     paddingHorizontal: 14,
     paddingVertical: space.md,
     borderRadius: radius.md,

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
+import { useActiveSession } from '../../hooks/useActiveSession';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useRecords, useStores } from '../../hooks/useStores';
 import { describeLogin } from '../../model/host';
 import { activeHost } from '../../model/records';
-import { NO_SESSION, type Session } from '../../stores/sessions';
+import type { Session } from '../../stores/sessions';
 import type { Tone } from '../../theme/colors';
 import { space } from '../../theme/tokens';
 import { Button } from '../ui/Button';
-import { Note } from '../ui/Note';
 import { Status } from '../ui/Status';
 import { Text } from '../ui/Text';
 import { HostSelector } from './HostSelector';
@@ -21,13 +21,11 @@ const STATES: Record<Session['state'], { label: string; tone: Tone }> = {
 };
 
 export function ConnectionHeader(): ReactNode {
-  const { hosts, sessions } = useStores();
+  const { hosts } = useStores();
   const host = useRecords(activeHost);
-  const { state, lastError } = useStore(
-    sessions.state,
-    all => (host && all[host.id]) ?? NO_SESSION,
-  );
+  const { state, lastError } = useActiveSession();
   const isOpen = state === 'connected' || state === 'connecting';
+  useAnnouncement(state === 'connected' ? STATES[state].label : lastError);
 
   function toggle(): void {
     if (!host) return;
@@ -45,7 +43,7 @@ export function ConnectionHeader(): ReactNode {
           onPress={toggle}
         />
       </View>
-      <View style={styles.row} aria-live="polite">
+      <View style={styles.row}>
         <Status {...STATES[state]} />
         {host && (
           <Text
@@ -58,7 +56,6 @@ export function ConnectionHeader(): ReactNode {
           </Text>
         )}
       </View>
-      {lastError !== null && <Note kind="problem" text={lastError} />}
     </View>
   );
 }

@@ -31,20 +31,14 @@ function Fact({ icon: Icon, tone, children }: FactProps): ReactNode {
   );
 }
 
-export function HostCard({
-  host,
-  isPressed,
-}: {
-  host: Host;
-  isPressed: boolean;
-}): ReactNode {
+export function HostCard({ host }: { host: Host }): ReactNode {
   const styles = useStyles();
   const isActive = useRecords(
     ({ settings }) => settings.activeHostId === host.id,
   );
   const hasSecret = useHasSecret(host);
   return (
-    <View style={[styles.card, isPressed && styles.pressed]}>
+    <View style={styles.card}>
       <View style={[styles.row, styles.title]}>
         <Text variant="heading" style={styles.name}>
           {host.name}
@@ -86,11 +80,11 @@ export function HostCard({
 const useStyles = themedStyles(({ colors }) => ({
   card: {
     ...card(colors),
+    cursor: 'pointer',
     gap: space.xs,
     paddingHorizontal: 14,
     paddingVertical: space.md,
   },
-  pressed: { backgroundColor: colors.well },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   title: { flexWrap: 'wrap', justifyContent: 'space-between', rowGap: 0 },
   name: { maxWidth: '100%' },

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { HostEditor } from '../../hooks/useHostEditor';
 import { themedStyles } from '../../theme/theme';
 import { space } from '../../theme/tokens';
@@ -12,6 +13,7 @@ export function HostEditorStatus({
   cancel,
 }: Pick<HostEditor, 'activity' | 'cancel'>): ReactNode {
   const styles = useStyles();
+  useAnnouncement('text' in activity ? activity.text : null);
   if (activity.kind === 'idle' || activity.kind === 'working') return null;
   const percent =
     activity.kind === 'unlocking' ? Math.round(activity.fraction * 100) : null;

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useRef } from 'react';
 import { View } from 'react-native';
-import { Pressable } from 'react-native-gesture-handler';
+import { Touchable } from 'react-native-gesture-handler';
 import Swipeable, {
   type SwipeableMethods,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -15,7 +15,10 @@ import { card } from '../ui/surfaces';
 import { Text } from '../ui/Text';
 import { HostCard } from './HostCard';
 
-const ACTIONS = [{ name: 'activate' }, { name: 'delete', label: 'Delete' }];
+const ACTIONS = [
+  { name: 'activate', label: 'Edit' },
+  { name: 'delete', label: 'Delete' },
+];
 
 /** Tap to edit; swipe left to be asked about deleting. */
 export function HostRow({ host }: { host: Host }): ReactNode {
@@ -49,16 +52,18 @@ export function HostRow({ host }: { host: Host }): ReactNode {
         </View>
       )}
     >
-      <Pressable
+      <Touchable
+        accessible
         accessibilityRole="button"
         accessibilityActions={ACTIONS}
         onAccessibilityAction={event =>
           event.nativeEvent.actionName === 'delete' ? remove() : edit()
         }
         onPress={edit}
+        activeScale={0.98}
       >
-        {({ pressed }) => <HostCard host={host} isPressed={pressed} />}
-      </Pressable>
+        <HostCard host={host} />
+      </Touchable>
     </Swipeable>
   );
 }

@@ -19,7 +19,11 @@ export function LockLayer({ children }: { children: ReactNode }): ReactNode {
       <View
         collapsable={false}
         aria-hidden={isHidden}
-        style={[styles.app, isHidden && styles.hidden]}
+        style={[
+          styles.app,
+          isHidden && styles.hidden,
+          isLocked && styles.locked,
+        ]}
       >
         {children}
       </View>
@@ -34,5 +38,6 @@ export function LockLayer({ children }: { children: ReactNode }): ReactNode {
 
 const styles = StyleSheet.create({
   app: { flex: 1 },
-  hidden: { opacity: 0, pointerEvents: 'none' },
+  hidden: { opacity: 0 },
+  locked: { pointerEvents: 'none' },
 });

@@ -1,6 +1,11 @@
 import ScanFace from 'lucide-react-native/icons/scan-face';
-import type { ReactNode } from 'react';
-import { BackHandler, Modal, StyleSheet } from 'react-native';
+import { type ReactNode, useEffect } from 'react';
+import {
+  AccessibilityInfo,
+  BackHandler,
+  Modal,
+  StyleSheet,
+} from 'react-native';
 import { useStore } from 'zustand';
 import { useStores } from '../../hooks/useStores';
 import { space } from '../../theme/tokens';
@@ -12,6 +17,10 @@ import { LockCover } from './LockCover';
 export function LockPrompt(): ReactNode {
   const { lock } = useStores();
   const problem = useStore(lock.state, state => state.problem);
+  useEffect(() => {
+    if (problem) AccessibilityInfo.announceForAccessibility(problem);
+  }, [problem]);
+
   return (
     <Modal
       transparent
@@ -24,7 +33,7 @@ export function LockPrompt(): ReactNode {
       <LockCover label="Lock screen">
         <Text
           tone={problem ? 'bad' : 'soft'}
-          aria-live="polite"
+
           style={styles.message}
         >
           {problem ?? 'Unlock to reach your servers.'}

@@ -2,6 +2,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import { type ReactNode, useMemo, useRef } from 'react';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { useLogEntry } from '../../hooks/useLog';
 import { useStores } from '../../hooks/useStores';
@@ -20,6 +21,7 @@ import { toBlocks } from './model';
 
 export function EntryDetail({ entryId }: { entryId: string }): ReactNode {
   const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
   const entry = useLogEntry(entryId);
   const query = useStore(
     useStores().logSearch.state,
@@ -53,7 +55,10 @@ export function EntryDetail({ entryId }: { entryId: string }): ReactNode {
     <FlashList
       ref={list}
       data={blocks}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={{
+        paddingHorizontal: space.lg,
+        paddingBottom: space.lg + bottom,
+      }}
       ListHeaderComponent={
         <>
           <EntrySummary entry={entry} />
@@ -90,10 +95,6 @@ export function EntryDetail({ entryId }: { entryId: string }): ReactNode {
 const useStyles = themedStyles(theme => {
   const { borderWidth } = terminal(theme);
   return {
-    content: {
-      paddingHorizontal: space.lg,
-      paddingBottom: space.xxl + space.sm,
-    },
     output: {
       ...terminal(theme),
       paddingHorizontal: space.md,

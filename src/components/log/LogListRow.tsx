@@ -84,7 +84,8 @@ const useStyles = themedStyles(({ colors }) => ({
   },
   open: { backgroundColor: colors.well },
   content: { gap: 2, paddingHorizontal: 14, paddingVertical: 10 },
-  divided: { borderTopWidth: 1, borderColor: colors.hairline },
+  // No taller for its hairline: the list ignores a change of one pixel.
+  divided: { paddingTop: 9, borderTopWidth: 1, borderColor: colors.hairline },
   title: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   label: { flex: 1 },
 }));

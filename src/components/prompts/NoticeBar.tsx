@@ -1,8 +1,8 @@
-import { type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { ReactNode } from 'react';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Snackbar } from 'react-native-paper';
 import { useStore } from 'zustand';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useStores } from '../../hooks/useStores';
 import { brand } from '../../theme/colors';
 import { themedStyles } from '../../theme/theme';
@@ -16,10 +16,7 @@ export function NoticeBar(): ReactNode {
   const { notices } = useStores();
   const { text, count, isShown } = useStore(notices.state);
   const keyboardHeight = useKeyboardState(keyboard => keyboard.height);
-
-  useEffect(() => {
-    if (text) AccessibilityInfo.announceForAccessibility(text);
-  }, [text, count]);
+  useAnnouncement(text, count);
 
   return (
     <Snackbar

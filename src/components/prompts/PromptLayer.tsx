@@ -12,9 +12,12 @@ import { TrustDialog } from './TrustDialog';
 
 function PromptDialog(prompt: Prompt): ReactNode {
   const { question, answer } = prompt;
+  const { notices } = useStores();
   useEffect(() => {
+    // Either could cover the dialog's buttons.
+    notices.dismiss();
     if (question.kind !== 'input') Keyboard.dismiss();
-  }, [question]);
+  }, [notices, question]);
 
   switch (question.kind) {
     case 'run':

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { GestureDetector, Pressable } from 'react-native-gesture-handler';
+import { GestureDetector, Touchable } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 import { usePanelHeight } from '../../hooks/usePanelHeight';
@@ -37,16 +37,18 @@ function Panel({ run, room }: { run: Run; room: number }): ReactNode {
         >
           <View style={styles.handle}>
             <GestureDetector gesture={drag}>
-              <Pressable
+              <Touchable
+                accessible
                 accessibilityRole="button"
                 accessibilityLabel={
                   size === 'full' ? 'Collapse panel' : 'Expand panel'
                 }
                 onPress={cycle}
+                activeOpacity={0.5}
                 style={styles.fill}
               >
                 <View style={styles.grabber} />
-              </Pressable>
+              </Touchable>
             </GestureDetector>
           </View>
           <RunHeader run={run} />
@@ -61,7 +63,13 @@ function Panel({ run, room }: { run: Run; room: number }): ReactNode {
 }
 
 /** Docks the output under its children, which shrink to make room for it. */
-export function DockedOutput({ children }: { children: ReactNode }): ReactNode {
+export function DockedOutput({
+  isShown,
+  children,
+}: {
+  isShown: boolean;
+  children: ReactNode;
+}): ReactNode {
   const styles = useStyles();
   const run = useStore(useStores().runs.state, shownRun);
   const [room, setRoom] = useState(useWindowDimensions().height);
@@ -71,7 +79,7 @@ export function DockedOutput({ children }: { children: ReactNode }): ReactNode {
       onLayout={event => setRoom(event.nativeEvent.layout.height || room)}
     >
       <View style={styles.above}>{children}</View>
-      {run && <Panel run={run} room={room} />}
+      {isShown && run && <Panel run={run} room={room} />}
     </View>
   );
 }

@@ -32,7 +32,7 @@ export function RunHeader({ run }: { run: Run }): ReactNode {
   const { runs } = useStores();
   const copy = useCopy();
   const { width, height, fontScale } = useWindowDimensions();
-  const isTight = Math.min(width, height) / fontScale < 360;
+  const isTight = width / fontScale < 360 || height < 500;
   return (
     <View style={styles.header}>
       <View style={styles.words}>

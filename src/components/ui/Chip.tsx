@@ -26,7 +26,7 @@ export function Chip({
       mode={isChosen ? 'flat' : 'outlined'}
       selected={isChosen}
       showSelectedCheck={false}
-      icon={Icon && (() => <Icon color={ink} size={16} />)}
+      icon={Icon && (() => <Icon color={ink} size={16} style={styles.icon} />)}
       onPress={onPress}
       style={styles.chip}
       textStyle={[styles.label, !Icon && styles.alone]}
@@ -53,6 +53,7 @@ const useStyles = themedStyles(({ colors }) => ({
     borderRadius: TOUCH / 2,
     borderColor: colors.outline,
   },
+  icon: { marginLeft: space.xs },
   alone: { marginLeft: 14 },
   label: {
     minHeight: 0,

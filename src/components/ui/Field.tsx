@@ -10,7 +10,7 @@ import {
 } from 'react-native';
 import { characterCount } from '../../model/fields';
 import { themedStyles, useTheme } from '../../theme/theme';
-import { fonts, space, type } from '../../theme/tokens';
+import { fonts, space } from '../../theme/tokens';
 import { Button } from './Button';
 import { fieldBox, fieldInput } from './surfaces';
 import { Text } from './Text';
@@ -131,11 +131,7 @@ const useStyles = themedStyles(({ colors }) => ({
   focused: { borderColor: colors.action },
   invalid: { borderColor: colors.bad },
   input: fieldInput(colors),
-  code: {
-    fontFamily: fonts.mono,
-    fontVariant: type.mono.fontVariant,
-    fontSize: 13.5,
-  },
+  code: { fontFamily: fonts.mono, fontSize: 13.5 },
   multiline: { minHeight: 88, maxHeight: 200, textAlignVertical: 'top' },
   count: { paddingRight: space.md },
 }));

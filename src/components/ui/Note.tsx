@@ -29,7 +29,7 @@ export function Note({ kind, text, children }: Props): ReactNode {
   const styles = useStyles();
   const [Icon, tone] = KINDS[kind];
   return (
-    <View style={styles.note} aria-live="polite">
+    <View style={styles.note}>
       <Icon color={colors[tone]} size={18} />
       <Text variant="small" style={styles.text}>
         {text}

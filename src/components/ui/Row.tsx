@@ -81,6 +81,8 @@ export function SwitchRow({
       >
         <Switch
           aria-label={label}
+          // The native Switch does not read `aria-label`.
+          accessibilityLabel={label}
           value={isOn}
           disabled={isDisabled}
           onValueChange={onChange}

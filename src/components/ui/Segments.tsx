@@ -82,7 +82,8 @@ export function Segments<Value extends string>({
                 }
                 style={({ pressed }) => [
                   styles.segment,
-                  role === 'radio' ? styles.even : { maxWidth },
+                  role === 'radio' && styles.even,
+                  options.length > 1 && { maxWidth },
                   pressed && styles.pressed,
                 ]}
               >

@@ -6,9 +6,17 @@ import {
   type ReactNode,
   useContext,
   useEffect,
+  useLayoutEffect,
   useRef,
 } from 'react';
-import { Keyboard, Pressable, ScrollView, View } from 'react-native';
+import {
+  Keyboard,
+  Pressable,
+  ScrollView,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import { useStore } from 'zustand';
 import { useStores } from '../../hooks/useStores';
 import type { Tone } from '../../theme/colors';
 import { themedStyles, useTheme } from '../../theme/theme';
@@ -28,17 +36,26 @@ export function Sheet({ title, onClosed, children }: Props): ReactNode {
   const { colors } = useTheme();
   const styles = useStyles();
   const { lock } = useStores();
+  const { height } = useWindowDimensions();
   const sheet = useRef<TrueSheet>(null);
   const scroller = useRef<ScrollView>(null);
   const chosen = useRef<() => void>(undefined);
+  const isClosed = useRef(false);
+  const isCovered = useStore(lock.state, state => state.isCovered);
+
+  useLayoutEffect(() => {
+    Keyboard.dismiss();
+    const native = sheet.current;
+    // On iOS a sheet that is merely unmounted stays on screen.
+    return () => {
+      if (!isClosed.current) native?.dismiss(false).catch(() => {});
+    };
+  }, []);
 
   useEffect(() => {
-    Keyboard.dismiss();
     // A sheet is a native layer above the app, where no lock can cover it.
-    return lock.state.subscribe(({ isCovered }) => {
-      if (isCovered) void sheet.current?.dismiss(false);
-    });
-  }, [lock]);
+    if (isCovered) onClosed();
+  }, [isCovered, onClosed]);
 
   // iOS cannot push a screen or prompt while a sheet is still closing.
   function closeThen(action: () => void): void {
@@ -51,6 +68,7 @@ export function Sheet({ title, onClosed, children }: Props): ReactNode {
       ref={sheet}
       scrollableRef={scroller}
       detents={['auto']}
+      maxContentHeight={height * 0.88}
       initialDetentIndex={0}
       cornerRadius={radius.lg}
       backgroundColor={colors.card}
@@ -58,6 +76,7 @@ export function Sheet({ title, onClosed, children }: Props): ReactNode {
       grabberOptions={{ color: colors.faint, adaptive: false }}
       accessibilityOptions={{ paneTitle: title }}
       onDidDismiss={() => {
+        isClosed.current = true;
         onClosed();
         chosen.current?.();
       }}

@@ -1,8 +1,5 @@
-import type { Locator, Page } from '@playwright/test';
-
-function button(within: Page | Locator, name: string) {
-  return within.getByRole('button', { name, exact: true });
-}
+import type { Page } from '@playwright/test';
+import { button } from './steps';
 
 /** Shows once the preview has started the app. */
 export function deviceButton(page: Page) {

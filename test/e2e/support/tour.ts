@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { BUTTON_COLORS } from '../../src/model/button';
+import { BUTTON_COLORS } from '../../../src/model/button';
 import {
   button,
   field,
@@ -13,8 +13,8 @@ import {
   tab,
   toggle,
 } from './steps';
-import { openApp } from './support/app';
-import { expect } from './support/test';
+import { openApp } from './app';
+import { expect } from './test';
 
 type Look = (name: string) => Promise<void>;
 
