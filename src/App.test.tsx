@@ -17,7 +17,9 @@ async function press(name, role = 'button') {
 }
 
 async function screenReaderDoes(name, actionName) {
-  fireEvent(screen.getByRole('button', { name }), 'accessibilityAction', { nativeEvent: { actionName } });
+  fireEvent(screen.getByRole('button', { name }), 'accessibilityAction', {
+    nativeEvent: { actionName },
+  });
   await settle();
 }
 
@@ -35,14 +37,20 @@ it('lets a screen reader run a button, and announces the end', async () => {
   const { device } = await openWithButton();
   await screenReaderDoes(/^Uptime/, 'activate');
   await press('Run');
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Uptime: Exit 0 · 84 ms');
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    'Uptime: Exit 0 · 84 ms',
+  );
   await press('Copy');
   expect(device.clipboard).toBe('up 3 days\n');
 });
 
 it("ignores a tap that lands on a dialog's button as it appears", async () => {
   const { ssh } = await openWithButton();
-  fireEvent(screen.getByRole('button', { name: /^Uptime/ }), 'accessibilityAction', { nativeEvent: { actionName: 'activate' } });
+  fireEvent(
+    screen.getByRole('button', { name: /^Uptime/ }),
+    'accessibilityAction',
+    { nativeEvent: { actionName: 'activate' } },
+  );
   await act(() => pass(100));
   await press('Run');
   expect(ssh.executed).toEqual([]);

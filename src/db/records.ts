@@ -29,8 +29,12 @@ export function loadRecords(store: KeyValueStore): Records | null {
   throw new StoredDataError('newer');
 }
 
+/** Throws rather than store what `loadRecords` would refuse. */
 export function saveRecords(store: KeyValueStore, records: Records): void {
-  store.set(KEY, JSON.stringify({ version: VERSION, ...records }));
+  store.set(
+    KEY,
+    JSON.stringify({ version: VERSION, ...recordsSchema.parse(records) }),
+  );
 }
 
 /** Keeps a copy of unreadable records, then starts again as on first launch. */

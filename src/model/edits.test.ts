@@ -59,11 +59,7 @@ it.each([
   ['deletes', removeButton('a'), 'one0: b0 | two1: c0'],
   ['reorders buttons', swapButtons(a, b), 'one0: b0,a1 | two1: c0'],
   ['reorders groups', swapGroups(...start.groups), 'two0: c0 | one1: a0,b1'],
-  [
-    "hands on a deleted group's buttons",
-    removeGroup('one', 'two'),
-    'two0: c0,a1,b2',
-  ],
+  ["hands on a deleted group's buttons", removeGroup('one'), 'two0: c0,a1,b2'],
 ])('%s, and keeps positions gapless', (_, edit, expected) => {
   expect(after(edit)).toBe(expected);
 });
@@ -78,4 +74,10 @@ it('keeps the gate on a duplicate, and its label within the limit', () => {
     label: `${'🔥'.repeat(19)} copy`,
     requireBiometric: true,
   });
+});
+
+it('never removes the last group', () => {
+  expect(
+    after(records => removeGroup('two')(removeGroup('one')(records))),
+  ).toBe('two0: c0,a1,b2');
 });

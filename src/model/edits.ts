@@ -1,8 +1,8 @@
 import { type CommandButton, LABEL_MAX } from './button';
 import { firstCharacters } from './fields';
 import type { Group } from './group';
-import type { Host } from './host';
-import { newId, type Records } from './records';
+import { type Host, type HostKey, withHostKey } from './host';
+import { buttonsIn, newId, type Records } from './records';
 import type { Settings } from './settings';
 
 /** A change that leaves the records consistent with each other. */
@@ -67,6 +67,15 @@ export function putHost(host: Host): Edit {
   };
 }
 
+export function setHostKey(id: string, key: HostKey | null): Edit {
+  return records => ({
+    ...records,
+    hosts: records.hosts.map(host =>
+      host.id === id ? withHostKey(host, key) : host,
+    ),
+  });
+}
+
 export function removeHost(id: string): Edit {
   return records => {
     const left = {
@@ -129,12 +138,18 @@ export function swapGroups(a: Group, b: Group): Edit {
   return records => withGroups(records, swap(records.groups, a, b));
 }
 
-export function removeGroup(id: string, heirId: string): Edit {
-  return records =>
-    withButtons(withGroups(records, without(records.groups, id)), [
+/** Its buttons go to the first group that is left. The last group stays. */
+export function removeGroup(id: string): Edit {
+  return records => {
+    const left = without(records.groups, id);
+    const [heir] = left;
+    if (!heir) return records;
+    return withButtons(withGroups(records, left), [
       ...records.buttons.filter(button => button.groupId !== id),
-      ...records.buttons
-        .filter(button => button.groupId === id)
-        .map(button => ({ ...button, groupId: heirId })),
+      ...buttonsIn(records, id).map(button => ({
+        ...button,
+        groupId: heir.id,
+      })),
     ]);
+  };
 }

@@ -34,11 +34,13 @@ export interface Credential {
 
 export type Endpoint = Pick<Host, 'address' | 'port'>;
 
+export function isSameAddress(a: Endpoint, b: Endpoint): boolean {
+  return a.address.toLowerCase() === b.address.toLowerCase();
+}
+
 /** A host key is trusted for one address and port only. */
 export function isSameEndpoint(a: Endpoint, b: Endpoint): boolean {
-  return (
-    a.address.toLowerCase() === b.address.toLowerCase() && a.port === b.port
-  );
+  return isSameAddress(a, b) && a.port === b.port;
 }
 
 /** Whether a connection made for one would also be right for the other. */
@@ -62,4 +64,19 @@ export function describeLogin({
 /** `ed25519`, `rsa` or `ecdsa`, as in the names of OpenSSH's key files. */
 export function keyFamily(hostKeyType: string | null): string {
   return hostKeyType?.replace(/^ssh-/, '').split('-')[0] ?? '';
+}
+
+export interface HostKey {
+  /** The key's own type, such as `ssh-ed25519` or `ssh-rsa`. */
+  keyType: string;
+  /** As `ssh-keygen -l` prints it: `SHA256:` and unpadded base64. */
+  fingerprint: string;
+}
+
+export function withHostKey(host: Host, key: HostKey | null): Host {
+  return {
+    ...host,
+    hostKeyType: key?.keyType ?? null,
+    hostKeyFingerprint: key?.fingerprint ?? null,
+  };
 }

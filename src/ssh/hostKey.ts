@@ -1,7 +1,7 @@
 import type { Buffer } from 'buffer';
 import { toBase64, WireReader } from './keys/wire';
 import type { SshRuntime } from './runtime';
-import type { HostKey } from './transport';
+import type { HostKey } from '../model/host';
 
 const RSA = ['rsa-sha2-512', 'rsa-sha2-256', 'ssh-rsa'];
 const ALGORITHMS = [

@@ -1,4 +1,4 @@
-import type { Credential } from '../model/host';
+import type { Credential, HostKey } from '../model/host';
 import { type AuthPlan, planAuth } from './authPlan';
 import { type Countdown, startCountdown } from './countdown';
 import { Deferred } from './deferred';
@@ -7,7 +7,7 @@ import { describeHostKey, hostKeyAlgorithms } from './hostKey';
 import type { Link } from './link';
 import type { SshRuntime } from './runtime';
 import type { AuthAttempt } from './ssh2Types';
-import type { HostKey, SshTarget } from './transport';
+import type { SshTarget } from './transport';
 
 /** Takes a link from dialling to logged in, with a halt at the host key. */
 export class Login {

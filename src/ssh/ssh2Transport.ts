@@ -1,4 +1,4 @@
-import type { Credential } from '../model/host';
+import type { Credential, HostKey } from '../model/host';
 import { sshError } from './failures';
 import { Link } from './link';
 import { Login } from './login';
@@ -8,7 +8,6 @@ import { SpareChannel } from './spareChannel';
 import type {
   CancelOutcome,
   ExecResult,
-  HostKey,
   OutputListener,
   ServerInfo,
   SshTarget,

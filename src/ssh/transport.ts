@@ -1,16 +1,9 @@
-import type { Credential, Host } from '../model/host';
+import type { Credential, Host, HostKey } from '../model/host';
 
 export type SshTarget = Pick<
   Host,
   'address' | 'port' | 'username' | 'authType' | 'hostKeyType'
 >;
-
-export interface HostKey {
-  /** The key's own type, such as `ssh-ed25519` or `ssh-rsa`. */
-  keyType: string;
-  /** As `ssh-keygen -l` prints it: `SHA256:` and unpadded base64. */
-  fingerprint: string;
-}
 
 export interface ServerInfo {
   isWindows: boolean;

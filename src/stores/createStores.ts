@@ -60,13 +60,10 @@ export function createStores(services: Services): Stores {
     await sessions.probeAll();
     const current = records.state.getState();
     const host = activeHost(current);
-    if (
-      host &&
-      current.settings.autoConnect &&
-      !lock.state.getState().isLocked
-    ) {
-      hosts.connect(host);
-    }
+    if (!host || !current.settings.autoConnect) return;
+    // Repeating a refused login is how a phone gets banned by its own server.
+    const needsUser = sessions.state.getState()[host.id]?.needsUser;
+    if (!needsUser && !lock.state.getState().isLocked) hosts.connect(host);
   }
 
   return {

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { isNamedAside } from '../db/records';
-import { type Credential, type Host } from '../model/host';
+import type { Credential, Host } from '../model/host';
 import type { Services } from '../services/types';
 import { SshError } from '../ssh/errors';
 import type { RecordsStore } from './records';
@@ -31,7 +31,7 @@ export function createCredentials(
       const text = await secureStore.read(host.credentialRef);
       if (text !== null) return JSON.parse(text) as Credential;
     } catch {
-      throw new SshError('auth', 'Unlock your device to connect');
+      throw new SshError('unreachable', 'Unlock your device to connect');
     }
     state.setState(({ missingRefs }) => ({
       missingRefs: [...missingRefs, host.credentialRef],

@@ -61,7 +61,7 @@ export function createGroups(
             : `Its ${counted(length, 'button')} will move to ${heir.name}.`,
         action: 'Delete',
       });
-      if (isAgreed) records.apply(removeGroup(group.id, heir.id));
+      if (isAgreed) records.apply(removeGroup(group.id));
     },
   };
 }

@@ -1,7 +1,12 @@
-import type { Credential, Host } from '../model/host';
+import {
+  type Credential,
+  type Host,
+  type HostKey,
+  withHostKey,
+} from '../model/host';
 import type { Services } from '../services/types';
 import { SshError } from '../ssh/errors';
-import type { HostKey, ServerInfo, SshTransport } from '../ssh/transport';
+import type { ServerInfo, SshTransport } from '../ssh/transport';
 import { cancelled, isKind } from './failures';
 import type { Prompts } from './prompts';
 import type { RecordsStore } from './records';
@@ -64,13 +69,5 @@ export function createHandshake(
       // Servers hang up on a client that takes minutes to read a fingerprint.
       return handshake({ ...request, host: withHostKey(host, trusted) });
     }
-  };
-}
-
-export function withHostKey(host: Host, key: HostKey | null): Host {
-  return {
-    ...host,
-    hostKeyType: key?.keyType ?? null,
-    hostKeyFingerprint: key?.fingerprint ?? null,
   };
 }

@@ -1,9 +1,14 @@
-import { type Endpoint, type Host, isSameEndpoint } from '../model/host';
+import { setHostKey } from '../model/edits';
+import {
+  type Endpoint,
+  type Host,
+  type HostKey,
+  isSameEndpoint,
+  withHostKey,
+} from '../model/host';
 import type { HostForm } from '../model/hostForm';
 import { findHost, newId } from '../model/records';
 import type { CheckedKey, KeyCheckOptions, SshService } from '../ssh/service';
-import type { HostKey } from '../ssh/transport';
-import { withHostKey } from './handshake';
 import type { HostDraft } from './hosts';
 import type { RecordsStore } from './records';
 
@@ -89,7 +94,10 @@ export function createHostDrafter(
   return {
     draft,
     trust(host, key) {
-      trusted = withHostKey(host, key);
+      const saved = findHost(records.state.getState(), id);
+      if (saved && isSameEndpoint(saved, host))
+        records.apply(setHostKey(id, key));
+      else trusted = withHostKey(host, key);
     },
   };
 }

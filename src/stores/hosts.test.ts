@@ -144,3 +144,24 @@ describe('at launch', () => {
     expect(secrets.size).toBe(2);
   });
 });
+
+it('stores trust from a test at once, for a saved address and port', async () => {
+  const app = await startStory();
+  const key = { keyType: 'ssh-rsa', fingerprint: 'SHA256:new' };
+  createHostDrafter(app.ssh, app.records, app.a.id).trust(app.a, key);
+  expect(app.host(app.a).hostKeyFingerprint).toBe(key.fingerprint);
+});
+
+it('sends a saved password to a new address only for the owner', async () => {
+  const app = await startStory();
+  app.device.authResult = 'cancelled';
+  const draft = { host: { ...app.a, address: 'c' }, credential: null };
+  await expect(
+    app.hosts.test(draft, () => {}, new AbortController().signal),
+  ).rejects.toMatchObject({ kind: 'cancelled' });
+  expect(await app.saveHost({ address: 'c' }, app.a.id)).toBeNull();
+  expect(app.ssh.connected).toEqual([]);
+  expect(
+    await app.saveHost({ address: 'c', password: randomUUID() }, app.a.id),
+  ).not.toBeNull();
+});

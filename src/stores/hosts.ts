@@ -1,9 +1,21 @@
-import { changeSettings, putHost, removeHost } from '../model/edits';
-import { type Credential, type Host, isSameLogin } from '../model/host';
+import {
+  changeSettings,
+  putHost,
+  removeHost,
+  setHostKey,
+} from '../model/edits';
+import {
+  type Credential,
+  type Host,
+  type HostKey,
+  isSameAddress,
+  isSameLogin,
+} from '../model/host';
 import { activeHost, findHost } from '../model/records';
-import type { HostKey } from '../ssh/transport';
 import type { Credentials } from './credentials';
-import { type Handshake, withHostKey } from './handshake';
+import { cancelled } from './failures';
+import type { Handshake } from './handshake';
+import type { Lock } from './lock';
 import type { Notices } from './notices';
 import type { Prompts } from './prompts';
 import type { RecordsStore } from './records';
@@ -38,6 +50,7 @@ interface Parts {
   prompts: Prompts;
   credentials: Credentials;
   handshake: Handshake;
+  lock: Lock;
   sessions: Sessions;
   runs: Runs;
 }
@@ -52,9 +65,28 @@ function describeDeletion(host: Host, pinnedLabels: string[]): string {
 export function createHosts(parts: Parts): Hosts {
   const { records, notices, prompts, credentials, sessions, runs } = parts;
 
+  // Or whoever holds the phone could have a saved password sent to them.
+  async function mayUseSecret({
+    host,
+    credential,
+  }: HostDraft): Promise<boolean> {
+    const old = findHost(records.state.getState(), host.id);
+    const isKeptPassword = !credential && host.authType === 'password';
+    if (!isKeptPassword || !old || isSameAddress(old, host)) return true;
+    if (
+      await parts.lock.confirmOwner(
+        `Use the saved password for ${host.address}`,
+      )
+    )
+      return true;
+    notices.show('Enter the password again to use it at a new address.');
+    return false;
+  }
+
   async function save({ host, credential }: HostDraft): Promise<boolean> {
     const old = findHost(records.state.getState(), host.id);
     if (old && !isSameLogin(old, host)) {
+      if (!(await mayUseSecret({ host, credential }))) return false;
       if (!(await runs.makeWay(old, 'Stop and save'))) return false;
     }
     if (!credential) return records.apply(putHost(host));
@@ -99,13 +131,14 @@ export function createHosts(parts: Parts): Hosts {
         action: 'Forget',
       })) &&
       (await runs.makeWay(host, 'Stop and forget')) &&
-      records.apply(putHost(withHostKey(host, null)))
+      records.apply(setHostKey(host.id, null))
     );
   }
 
   return {
     save,
     async test({ host, credential }, onTrust, signal) {
+      if (!(await mayUseSecret({ host, credential }))) throw cancelled();
       const link = await parts.handshake({
         host,
         readCredential: async () => credential ?? credentials.read(host),

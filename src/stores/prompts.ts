@@ -1,8 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { CommandButton } from '../model/button';
-import type { Host } from '../model/host';
+import type { Host, HostKey } from '../model/host';
 import { newId } from '../model/records';
-import type { HostKey } from '../ssh/transport';
 
 export interface RunQuestion {
   kind: 'run';

@@ -1,13 +1,12 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { putHost } from '../model/edits';
+import { setHostKey } from '../model/edits';
 import { type Host, isSameLogin } from '../model/host';
 import { findHost, type Records } from '../model/records';
 import type { Services, Unsubscribe } from '../services/types';
 import { SshError } from '../ssh/errors';
-import type { HostKey } from '../ssh/transport';
 import type { Credentials } from './credentials';
 import { cancelled, describeFailure, isKind } from './failures';
-import { type Handshake, type Link, OFFLINE, withHostKey } from './handshake';
+import { type Handshake, type Link, OFFLINE } from './handshake';
 import type { RecordsStore } from './records';
 
 /** How long a pinned button's connection waits for another tap. */
@@ -16,6 +15,8 @@ const IDLE_MS = 5 * 60_000;
 export interface Session {
   state: 'disconnected' | 'connecting' | 'connected' | 'failed';
   lastError: string | null;
+  /** The login or the host key was refused, so trying again cannot help. */
+  needsUser?: boolean;
 }
 
 export const NO_SESSION: Session = { state: 'disconnected', lastError: null };
@@ -63,11 +64,6 @@ export function createSessions(
     for (const hostId of connections.keys()) close(hostId, session);
   }
 
-  function saveHostKey(hostId: string, key: HostKey): void {
-    const host = findHost(records.state.getState(), hostId);
-    if (host) records.apply(putHost(withHostKey(host, key)));
-  }
-
   function adopt(hostId: string, connection: Connection, link: Link): Link {
     if (connection.controller.signal.aborted) throw cancelled();
     connection.link = link;
@@ -87,7 +83,7 @@ export function createSessions(
       opening: handshake({
         host,
         readCredential: () => credentials.read(host),
-        onTrust: key => saveHostKey(host.id, key),
+        onTrust: key => records.apply(setHostKey(host.id, key)),
         signal: controller.signal,
       })
         .then(link => adopt(host.id, connection, link))
@@ -102,6 +98,7 @@ export function createSessions(
             close(host.id, {
               state: 'failed',
               lastError: describeFailure(error),
+              needsUser: isKind(error, 'auth') || isKind(error, 'hostkey'),
             });
           throw error;
         }),

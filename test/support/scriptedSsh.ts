@@ -1,11 +1,10 @@
-import type { Credential } from '../../src/model/host';
+import type { Credential, HostKey } from '../../src/model/host';
 import { Deferred } from '../../src/ssh/deferred';
 import { type Failure, sshError } from '../../src/ssh/failures';
 import type { SshService } from '../../src/ssh/service';
 import type {
   CancelOutcome,
   ExecResult,
-  HostKey,
   OutputListener,
   SshTarget,
   SshTransport,

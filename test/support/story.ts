@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { putHost } from '../../src/model/edits';
-import { withHostKey } from '../../src/stores/handshake';
+import { setHostKey } from '../../src/model/edits';
 import { launchApp } from './app';
 import { createScriptedSsh } from './scriptedSsh';
 
@@ -24,7 +23,7 @@ export async function startStory() {
       username: 'ops',
       password: randomUUID(),
     });
-    app.records.apply(putHost(withHostKey(host, app.ssh.host(name))));
+    app.records.apply(setHostKey(host.id, app.ssh.host(name)));
     return app.host(host);
   }
   const a = await trustedHost('a');

@@ -40,6 +40,7 @@ export function ButtonFields({
         label="Working directory"
         kind="code"
         placeholder="Home directory"
+        hint="Such as ~/my app. No quotes are needed."
       />
       <ButtonOptions control={control} />
     </>

@@ -4,18 +4,21 @@ import { Snackbar } from 'react-native-paper';
 import { useStore } from 'zustand';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useStores } from '../../hooks/useStores';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { brand } from '../../theme/colors';
 import { themedStyles } from '../../theme/theme';
 import { space } from '../../theme/tokens';
 import { card } from '../ui/surfaces';
 
-const ABOVE_TAB_BAR = 64;
+/** Clears the tab bar and a collapsed output panel, which holds Stop. */
+const ABOVE_BARS = 128;
 
 export function NoticeBar(): ReactNode {
   const styles = useStyles();
   const { notices } = useStores();
   const { text, count, isShown } = useStore(notices.state);
   const keyboardHeight = useKeyboardState(keyboard => keyboard.height);
+  const { tabs } = useWindowLayout();
   useAnnouncement(text, count);
 
   return (
@@ -28,7 +31,7 @@ export function NoticeBar(): ReactNode {
       elevation={0}
       wrapperStyle={[
         styles.wrapper,
-        { bottom: Math.max(ABOVE_TAB_BAR, keyboardHeight) },
+        { bottom: Math.max(tabs === 'bar' ? ABOVE_BARS : 0, keyboardHeight) },
       ]}
       style={styles.bar}
     >

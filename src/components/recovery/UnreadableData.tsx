@@ -4,6 +4,7 @@ import { StoredDataError } from '../../db/errors';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
 import { EmptyState } from '../ui/EmptyState';
+import { Note } from '../ui/Note';
 import { Text } from '../ui/Text';
 
 interface Props {
@@ -21,6 +22,7 @@ export function UnreadableData({
   onStartFresh,
 }: Props): ReactNode {
   const [isAsking, setIsAsking] = useState(false);
+  const [hasFailed, setHasFailed] = useState(false);
   const isLasting = error instanceof StoredDataError;
   const cause = isLasting
     ? error.message
@@ -28,7 +30,11 @@ export function UnreadableData({
 
   function startFresh(): void {
     setIsAsking(false);
-    onStartFresh();
+    try {
+      onStartFresh();
+    } catch {
+      setHasFailed(true);
+    }
   }
 
   return (
@@ -47,6 +53,12 @@ export function UnreadableData({
           <Button
             label="Set aside and start fresh"
             onPress={() => setIsAsking(true)}
+          />
+        )}
+        {hasFailed && (
+          <Note
+            kind="problem"
+            text="Could not start fresh. Free some space on this device first."
           />
         )}
       </EmptyState>

@@ -7,32 +7,55 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useCopy } from '../../hooks/useCopy';
 import { useIsArmed } from '../../hooks/useIsArmed';
 import { useStores } from '../../hooks/useStores';
-import type { LogEntry } from '../../model/logEntry';
-import type { Run } from '../../stores/run/board';
+import { isLive, type Run } from '../../stores/run/board';
 import { space } from '../../theme/tokens';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
 import { RunStatus } from './RunStatus';
 
-// It takes Stop's place, so a late or doubled Stop must not reach it.
-function RunAgain({ entry }: { entry: LogEntry }): ReactNode {
-  const { runs } = useStores();
-  return (
-    <Button
-      label="Run again"
-      icon={RotateCw}
-      isIconOnly
-      isArmed={useIsArmed()}
-      onPress={() => void runs.repeat(entry)}
-    />
-  );
-}
-
-export function RunHeader({ run }: { run: Run }): ReactNode {
+function RunActions({ run }: { run: Run }): ReactNode {
   const { runs } = useStores();
   const copy = useCopy();
   const { width, height, fontScale } = useWindowDimensions();
   const isTight = width / fontScale < 360 || height < 500;
+  const shared = { isArmed: useIsArmed(), isIconOnly: true };
+  const { progress } = run;
+  return (
+    <>
+      <Button
+        {...shared}
+        label="Copy"
+        icon={Copy}
+        onPress={() => copy(run.output.transcript.text())}
+      />
+      <Button
+        {...shared}
+        label="Clear"
+        icon={Eraser}
+        onPress={() => runs.clear(run)}
+      />
+      {progress.phase === 'ended' ? (
+        <Button
+          {...shared}
+          label="Run again"
+          icon={RotateCw}
+          onPress={() => void runs.repeat(progress.entry)}
+        />
+      ) : (
+        <Button
+          {...shared}
+          label="Stop"
+          look="danger"
+          icon={Square}
+          isIconOnly={isTight}
+          onPress={() => void runs.stop(run.host.id)}
+        />
+      )}
+    </>
+  );
+}
+
+export function RunHeader({ run }: { run: Run }): ReactNode {
   return (
     <View style={styles.header}>
       <View style={styles.words}>
@@ -41,29 +64,8 @@ export function RunHeader({ run }: { run: Run }): ReactNode {
         </Text>
         <RunStatus run={run} />
       </View>
-      <Button
-        label="Copy"
-        icon={Copy}
-        isIconOnly
-        onPress={() => copy(run.output.transcript.text())}
-      />
-      <Button
-        label="Clear"
-        icon={Eraser}
-        isIconOnly
-        onPress={() => runs.clear(run)}
-      />
-      {run.progress.phase === 'ended' ? (
-        <RunAgain key={run.id} entry={run.progress.entry} />
-      ) : (
-        <Button
-          label="Stop"
-          look="danger"
-          icon={Square}
-          isIconOnly={isTight}
-          onPress={() => void runs.stop(run.host.id)}
-        />
-      )}
+      {/* Stop and Run again take each other's place, so each is armed anew. */}
+      <RunActions key={`${run.id} ${isLive(run)}`} run={run} />
     </View>
   );
 }

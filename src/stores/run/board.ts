@@ -58,10 +58,14 @@ export function createBoard(): Board {
     activity: {},
   }));
 
-  function set(runs: Run[], { button }: Run, activity?: ButtonActivity): void {
-    state.setState(old => ({
+  function set(runs: Run[], { button }: Run, latest?: RunStatus): void {
+    // One button can be running on two hosts, if it was pinned in between.
+    const isRunning = runs.some(
+      run => run.button.id === button.id && isLive(run),
+    );
+    state.setState(({ activity }) => ({
       runs,
-      activity: { ...old.activity, [button.id]: activity },
+      activity: { ...activity, [button.id]: isRunning ? 'running' : latest },
     }));
   }
 
@@ -71,7 +75,7 @@ export function createBoard(): Board {
       const others = state
         .getState()
         .runs.filter(({ host }) => host.id !== run.host.id);
-      set([...others, run], run, 'running');
+      set([...others, run], run);
       state.setState({ shownId: run.id });
     },
     advance(run, progress) {
@@ -81,7 +85,7 @@ export function createBoard(): Board {
       set(
         runs.map(old => (old.id === run.id ? { ...old, progress } : old)),
         run,
-        progress.phase === 'ended' ? progress.entry.status : 'running',
+        progress.phase === 'ended' ? progress.entry.status : undefined,
       );
     },
     remove: run =>

@@ -15,6 +15,8 @@ export interface Claims {
   /** Null if the host is busy. */
   take(host: Host): Claim | null;
   isHeld(hostId: string): boolean;
+  /** Keeps the host busy until its run has finished, not merely ended. */
+  extend(hostId: string): void;
   /** Resolves when the run has finished with its connection. */
   abort(hostId: string): Promise<void>;
   /** Aborts the runs whose host was deleted or now means another login. */
@@ -25,6 +27,7 @@ interface Held {
   host: Host;
   controller: AbortController;
   finished: Promise<void>;
+  isExtended: boolean;
 }
 
 export function createClaims(): Claims {
@@ -35,15 +38,18 @@ export function createClaims(): Claims {
     const controller = new AbortController();
     let markFinished: () => void;
     const finished = new Promise<void>(resolve => (markFinished = resolve));
-    held.set(host.id, { host, controller, finished });
+    const claim = { host, controller, finished, isExtended: false };
+    held.set(host.id, claim);
 
     function release(): void {
-      if (held.get(host.id)?.controller === controller) held.delete(host.id);
+      if (held.get(host.id) === claim) held.delete(host.id);
     }
 
     return {
       signal: controller.signal,
-      release,
+      release() {
+        if (!claim.isExtended) release();
+      },
       finish() {
         release();
         markFinished();
@@ -54,6 +60,10 @@ export function createClaims(): Claims {
   return {
     take,
     isHeld: hostId => held.has(hostId),
+    extend(hostId) {
+      const claim = held.get(hostId);
+      if (claim) claim.isExtended = true;
+    },
     async abort(hostId) {
       const claim = held.get(hostId);
       claim?.controller.abort();

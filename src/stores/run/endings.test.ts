@@ -91,9 +91,17 @@ it('counts the timeout from exec, with the override first', async () => {
 });
 
 it.each([
-  ['the link drops', app => app.ssh.dropLink('a')],
-  ['the network goes', app => app.device.online.set(false)],
-])('keeps the output and never retries when %s', async (_, cut) => {
+  [
+    'the link drops',
+    app => app.ssh.dropLink('a'),
+    /unknown. A reboot looks like this/,
+  ],
+  [
+    'the network goes',
+    app => app.device.online.set(false),
+    /network, so the outcome is unknown/,
+  ],
+])('keeps the output and never retries when %s', async (_, cut, message) => {
   const { app, logged } = await midRun();
   cut(app);
   const entry = await logged();
@@ -102,7 +110,7 @@ it.each([
     exitCode: null,
     output: 'so far\n',
   });
-  expect(entry.errorMessage).toMatch(/unknown. A reboot looks like this/);
+  expect(entry.errorMessage).toMatch(message);
   expect(app.session(app.a).state).toBe('disconnected');
 });
 
@@ -210,4 +218,14 @@ it('shows the first output at once, and a flood at a steady pace', async () => {
   await pass(1000);
   expect(onOutput).toHaveBeenCalledTimes(2);
   expect(onBoard).not.toHaveBeenCalled();
+});
+
+it('starts no run on a connection that Disconnect is about to close', async () => {
+  const { app, logged } = await midRun({ cancelDelayMs: 1000 });
+  app.hosts.disconnect(app.a);
+  await app.answer(true);
+  await pass(500);
+  await app.runs.tap(app.addButton('another'));
+  await pass(500);
+  expect(await logged()).toMatchObject({ command: 'job', status: 'aborted' });
 });

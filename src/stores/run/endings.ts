@@ -22,6 +22,10 @@ export const WINDOWS_FOLDER = failed(
   'Not run: a working directory cannot be set on a Windows server. Put the cd in the command instead.',
 );
 
+export const NETWORK_LOST = failed(
+  'This device lost its network, so the outcome is unknown. The command may still be running on the server.',
+);
+
 export function linkLost(wasAway: boolean): Ending {
   return failed(
     wasAway

@@ -3,7 +3,14 @@ import { commandLine } from '../../ssh/commandLine';
 import { SshError } from '../../ssh/errors';
 import type { CancelOutcome, SshTransport } from '../../ssh/transport';
 import type { Run } from './board';
-import { type Ending, exited, linkLost, stopped, timedOut } from './endings';
+import {
+  type Ending,
+  exited,
+  linkLost,
+  NETWORK_LOST,
+  stopped,
+  timedOut,
+} from './endings';
 
 /**
  * Sends the command once and streams its output until it ends, the time runs
@@ -12,7 +19,7 @@ import { type Ending, exited, linkLost, stopped, timedOut } from './endings';
 export async function execute(
   { button, limitSec, output }: Run,
   transport: SshTransport,
-  appPhase: Services['appPhase'],
+  { appPhase, online }: Services,
   stop: AbortSignal,
 ): Promise<Ending> {
   let isOver = false;
@@ -57,7 +64,7 @@ export async function execute(
       error instanceof SshError &&
       (!error.maybeSent || error.kind === 'refused');
     if (didNotRun) throw error;
-    return linkLost(wasAway);
+    return online.current() ? linkLost(wasAway) : NETWORK_LOST;
   } finally {
     isOver = true;
     clearTimeout(deadline);

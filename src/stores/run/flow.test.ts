@@ -105,6 +105,16 @@ describe('the gate and the confirmation', () => {
     },
   );
 
+  it('do not keep a passed gate open once the user has left', async () => {
+    const app = await startStory();
+    const done = app.runs.tap(app.addButton('reboot', both));
+    await app.nextPrompt();
+    app.device.phase.set('background');
+    await done;
+    expect(app.openPrompt()).toBeUndefined();
+    expect(app.ssh.connected).toEqual([]);
+  });
+
   it('leave no trace on Cancel, and free the host', async () => {
     const app = await startStory();
     const done = app.runs.tap(app.addButton('reboot', both));
@@ -116,7 +126,7 @@ describe('the gate and the confirmation', () => {
   });
 
   it.each([
-    ['moved', app => app.saveHost({ address: 'elsewhere' }, app.a.id)],
+    ['moved', app => app.saveHost({ port: '2222' }, app.a.id)],
     ['renamed', app => app.saveHost({ name: 'other' }, app.a.id)],
     ['deleted', app => app.records.apply(removeHost(app.a.id))],
   ])('drop the run if the host is %s meanwhile', async (_, change) => {

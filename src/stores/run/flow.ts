@@ -8,7 +8,7 @@ import { type Link, OFFLINE } from '../handshake';
 import type { Lock } from '../lock';
 import type { Log } from '../log';
 import type { Notices } from '../notices';
-import type { Prompts } from '../prompts';
+import type { Prompts, RunQuestion } from '../prompts';
 import type { RecordsStore } from '../records';
 import type { Sessions } from '../sessions';
 import type { Board } from './board';
@@ -35,7 +35,7 @@ export async function runButton(
   button: CommandButton,
   last?: LogEntry,
 ): Promise<void> {
-  const { records, notices, prompts, lock, sessions, claims } = parts;
+  const { records, notices, lock, sessions, claims } = parts;
 
   // 1. Resolve the host, and hold it: prompts and connecting count as busy.
   const host = targetHost(records.state.getState(), button);
@@ -55,14 +55,8 @@ export async function runButton(
     const lastHostName =
       last && last.hostId !== host.id ? last.hostName : undefined;
     if (button.confirmBeforeRun || lastHostName !== undefined) {
-      sessions.linkTo(host.id)?.transport.warm();
-      if (
-        !(await prompts.ask(
-          { kind: 'run', button, host, lastHostName },
-          signal,
-        ))
-      )
-        return;
+      const question = { kind: 'run', button, host, lastHostName } as const;
+      if (!(await confirm(parts, question, signal))) return;
     }
     if (signal.aborted || wasEdited(records, host)) return;
 
@@ -91,6 +85,21 @@ export async function runButton(
   }
 }
 
+function confirm(
+  { services, sessions, claims, prompts }: FlowParts,
+  question: RunQuestion,
+  signal: AbortSignal,
+): Promise<boolean> {
+  const { button, host } = question;
+  sessions.linkTo(host.id)?.transport.warm();
+  // A passed gate must not wait for whoever picks the phone up next.
+  const stopWatching = services.appPhase.subscribe(phase => {
+    if (button.requireBiometric && phase === 'background')
+      void claims.abort(host.id);
+  });
+  return prompts.ask(question, signal).finally(stopWatching);
+}
+
 /** Null if the connection was called off, as by Cancel at the trust prompt. */
 async function connectAndSend(
   { sessions, services, records }: FlowParts,
@@ -105,7 +114,7 @@ async function connectAndSend(
     if (isWindows && run.button.workingDir !== null) return WINDOWS_FOLDER;
     await unlessAborted(report.begin(), stop);
     if (stop.aborted) return stopped('notSent');
-    return execute(run, transport, services.appPhase, stop);
+    return execute(run, transport, services, stop);
   }
 
   let link: Link | undefined;

@@ -70,8 +70,11 @@ export function createRuns(stores: Omit<FlowParts, 'board' | 'claims'>): Runs {
         message: `A command is still running on ${host.name}.`,
         action,
       });
-      if (isAgreed) await stop(host.id);
-      return isAgreed;
+      if (!isAgreed) return false;
+      // No new run may start on a connection that is about to close.
+      claims.extend(host.id);
+      await stop(host.id);
+      return true;
     },
     clear(run) {
       if (isLive(run)) run.output.clear();
