@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import {
+  clearEntries,
   countEntries,
   deleteEntries,
   saveDraft,
@@ -19,7 +20,7 @@ const DAY_MS = 24 * 60 * 60_000;
 
 export interface Log {
   /** The revision grows whenever the entries change. */
-  state: StoreApi<{ revision: number; isClearing: boolean }>;
+  state: StoreApi<{ revision: number }>;
   /** Waits for the launch's purge, so no expired entry is ever shown. */
   read<Result>(query: (db: SqlDatabase) => Promise<Result>): Promise<Result>;
   /** What the log will say if the app is killed before `save`. */
@@ -42,7 +43,7 @@ export function createLog(
   prompts: Prompts,
   notices: Notices,
 ): Log {
-  const state = createStore(() => ({ revision: 0, isClearing: false }));
+  const state = createStore(() => ({ revision: 0 }));
   let opening: Promise<SqlDatabase> | undefined;
   let launchPurge: Promise<void> | undefined;
   let purgedAt = 0;
@@ -62,19 +63,22 @@ export function createLog(
   async function read<Result>(
     query: (db: SqlDatabase) => Promise<Result>,
   ): Promise<Result> {
-    await (launchPurge ??= purge());
+    await purgeAtLaunch();
     return query(await open());
   }
 
-  async function remove(before?: string): Promise<void> {
-    await deleteEntries(await open(), before).finally(announceChange);
-  }
-
-  async function purge(): Promise<void> {
+  async function purge(onUnlisted?: () => void): Promise<void> {
     purgedAt = Date.now();
     const before = daysAgo(records.state.getState().settings.retentionDays);
     // The Log tab reports a log that cannot be used, and the next purge retries.
-    await remove(before).catch(() => {});
+    await open()
+      .then(db => deleteEntries(db, before, onUnlisted).finally(announceChange))
+      .catch(() => {});
+  }
+
+  function purgeAtLaunch(): Promise<void> {
+    launchPurge ??= new Promise(resolve => void purge(resolve).then(resolve));
+    return launchPurge;
   }
 
   async function clear(): Promise<void> {
@@ -84,9 +88,7 @@ export function createLog(
       message: `This deletes ${counted(count, 'run')} for good, output included.`,
       action: 'Clear log',
     });
-    if (!isAgreed) return;
-    state.setState({ isClearing: true });
-    await remove().finally(() => state.setState({ isClearing: false }));
+    if (isAgreed) await clearEntries(await open()).finally(announceChange);
   }
 
   async function setRetention(retentionDays: number): Promise<void> {
@@ -119,7 +121,7 @@ export function createLog(
       announceChange();
     },
     start() {
-      launchPurge ??= purge();
+      void purgeAtLaunch();
       const daily = setInterval(() => void purge(), DAY_MS);
       // Timers stand still while the phone sleeps.
       const stopPhase = appPhase.subscribe(phase => {

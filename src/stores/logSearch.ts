@@ -38,10 +38,6 @@ export function createLogSearch(log: Log): LogSearch {
     error: null,
   }));
   let queue = Promise.resolve();
-  // Clearing a long log takes seconds, and its rows must not linger meanwhile.
-  log.state.subscribe(({ isClearing }) => {
-    if (isClearing) state.setState({ results: null });
-  });
 
   // One query at a time, each reading the filter only when its turn comes, so
   // fast typing searches for the latest text and not for every letter.

@@ -1,3 +1,4 @@
+import { createCryptoModules } from './cryptoModule';
 import { createKeychain } from './keychainModule';
 import { createMmkv, createOpSqlite } from './storage';
 import { createTcp } from './tcpModule';
@@ -36,6 +37,7 @@ export function installDevice(os) {
   const native = Object.assign(NativeModules, {
     RNKeychainManager: keychain.native,
     TcpSockets: tcp.native,
+    QuickBase64: createCryptoModules().base64,
     RNCClipboard: { ...emitter, setString: jest.fn() },
     RNHapticFeedback: { trigger: jest.fn() },
     RNCNetInfo: {

@@ -48,6 +48,7 @@ export function ButtonGrid({ groupId }: { groupId: string }): ReactNode {
         key={groupId}
         data={buttons}
         numColumns={columns}
+        drawDistance={100}
         keyExtractor={button => button.id}
         renderItem={renderTile}
         maintainVisibleContentPosition={{ disabled: true }}

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash';
-import { type ReactNode, useRef } from 'react';
+import { memo, type ReactNode, useRef } from 'react';
 import { View } from 'react-native';
 import { Touchable } from 'react-native-gesture-handler';
 import Swipeable, {
@@ -21,7 +21,11 @@ const ACTIONS = [
 ];
 
 /** Tap to edit; swipe left to be asked about deleting. */
-export function HostRow({ host }: { host: Host }): ReactNode {
+export const HostRow = memo(function HostRow({
+  host,
+}: {
+  host: Host;
+}): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
   const { hosts } = useStores();
@@ -66,7 +70,7 @@ export function HostRow({ host }: { host: Host }): ReactNode {
       </Touchable>
     </Swipeable>
   );
-}
+});
 
 const useStyles = themedStyles(({ colors }) => ({
   row: { marginBottom: space.md },

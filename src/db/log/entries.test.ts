@@ -2,6 +2,7 @@ import { sampleRun, sampleRuns } from '../../../test/support/sampleRuns';
 import { createTestSql } from '../../../test/support/sqlite';
 import {
   countEntries,
+  clearEntries,
   deleteEntries,
   listLogHosts,
   readEntry,
@@ -98,7 +99,7 @@ describe('deleting', () => {
     async (_, before, count) => {
       expect(await isSecretOnDisk()).toBe(true);
       expect(await countEntries(db, before)).toBe(count);
-      await deleteEntries(db, before);
+      await (before ? deleteEntries(db, before) : clearEntries(db));
       expect(await countEntries(db)).toBe(runs.length - count);
       expect(await isSecretOnDisk()).toBe(false);
       expect(await db.query('PRAGMA integrity_check')).toEqual([
@@ -121,11 +122,12 @@ describe('deleting', () => {
   });
 
   test('lets a run be saved meanwhile, and keeps it', async () => {
-    const clearing = deleteEntries(db);
-    await saveEntry(db, sampleRun());
-    expect(await countEntries(db)).toBeGreaterThan(1);
-    await clearing;
-    expect(await idsWith('up')).toEqual(['run']);
+    const purging = deleteEntries(db, cutoff);
+    const run = sampleRun({ startedAt: cutoff });
+    await saveEntry(db, run);
+    expect(await countEntries(db, cutoff)).toBeGreaterThan(0);
+    await purging;
+    expect(await readEntry(db, run.id)).toEqual(run);
   });
 
   test('nothing writes nothing', async () => {

@@ -95,21 +95,20 @@ export async function countEntries(
 }
 
 /**
- * Deletes the runs that started before an ISO time, or all of them, and leaves
- * no trace of their text. Runs that end in the meantime are kept.
+ * Deletes the runs that started before an ISO time, and leaves no trace of
+ * their text. `onUnlisted` comes once no query finds them, ahead of the slower
+ * erasing.
  */
 export async function deleteEntries(
   db: SqlDatabase,
-  before: string = END_OF_TIME,
+  before: string,
+  onUnlisted?: () => void,
 ): Promise<void> {
-  const [newest] = await db.query<{ seq: number | null }>(
-    'SELECT max(seq) AS seq FROM runs',
-  );
   for (;;) {
     const runs = await db.query<{ seq: number }>(
-      `SELECT seq FROM runs WHERE startedAt < ? AND seq <= ?
+      `SELECT seq FROM runs WHERE startedAt < ?
        ORDER BY startedAt LIMIT ${DELETE_STEP_RUNS}`,
-      [before, newest?.seq ?? 0],
+      [before],
     );
     if (runs.length === 0) break;
     const seqs = JSON.stringify(runs.map(run => run.seq));
@@ -121,8 +120,26 @@ export async function deleteEntries(
       REQUEST_SCRUB,
     ]);
   }
+  onUnlisted?.();
   // Even with nothing to delete: the app may have been killed at this point.
   await scrubIndex(db);
+  await db.query('PRAGMA wal_checkpoint(TRUNCATE)');
+}
+
+/** Deletes every finished run, and leaves no trace of their text. */
+export async function clearEntries(db: SqlDatabase): Promise<void> {
+  // The freed pages are cut off the file, so they need no overwriting. That
+  // would take a journal as large as the log, on a disk that may be full.
+  await db.query('PRAGMA secure_delete = FAST');
+  try {
+    await db.transaction([
+      ['DELETE FROM runs'],
+      ['DELETE FROM texts'],
+      ["INSERT INTO trigrams (trigrams) VALUES ('delete-all')"],
+    ]);
+  } finally {
+    await db.query('PRAGMA secure_delete = ON');
+  }
   await db.query('PRAGMA wal_checkpoint(TRUNCATE)');
 }
 

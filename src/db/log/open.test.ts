@@ -3,7 +3,7 @@ import { createTestSql } from '../../../test/support/sqlite';
 import {
   countEntries,
   deleteDraft,
-  deleteEntries,
+  clearEntries,
   readEntry,
   saveDraft,
   saveEntry,
@@ -32,7 +32,7 @@ describe('after the app is killed', () => {
     const checkpoint = { ...draft, output: 'Halfway "there"\n' };
     await saveDraft(db, draft);
     await saveDraft(db, checkpoint);
-    await deleteEntries(db);
+    await clearEntries(db);
     expect(await countEntries(db)).toBe(0);
     expect(await readEntry(db, draft.id)).toBeNull();
 
