@@ -191,3 +191,18 @@ test('a double tap on Cancel does not run the tile under the dialog', async ({
   await tab(page, 'Log').click();
   await expect(logRows(page)).toHaveText([/^Job/]);
 });
+
+test('keeps a wide table in its columns, and wraps other text', async ({
+  page,
+  startServer,
+}) => {
+  const height = async words =>
+    (await text(output(page), words).boundingBox()).height;
+  await run(
+    { page, startServer },
+    String.raw`printf '%-70s%s\n' NAME STATUS bot up`,
+  );
+  expect(await height('NAME STATUS')).toBeLessThan(25);
+  await run({ page, startServer }, 'seq -s " " 40');
+  expect(await height(/^1 2 3/)).toBeGreaterThan(50);
+});

@@ -7,9 +7,11 @@ import { useStore } from 'zustand';
 import { useLogEntry } from '../../hooks/useLog';
 import { useStores } from '../../hooks/useStores';
 import { findMatch } from '../../model/search';
+import { tableColumns } from '../../output/tableColumns';
 import { darkColors } from '../../theme/colors';
 import { darkTheme, ThemeContext, themedStyles } from '../../theme/theme';
 import { radius, space, TOUCH } from '../../theme/tokens';
+import { Sideways } from '../run/Sideways';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { Loading } from '../ui/Loading';
@@ -81,10 +83,12 @@ export function EntryDetail({ entryId }: { entryId: string }): ReactNode {
       }
       renderItem={({ item }) => (
         <View style={styles.output}>
-          <Text variant="mono" selectable style={styles.text}>
-            {/* The space gives a last empty line its height. */}
-            <Highlighted text={`${item} `} query={query} />
-          </Text>
+          <Sideways columns={tableColumns(item.split('\n'))}>
+            <Text variant="mono" selectable style={styles.text}>
+              {/* The space gives a last empty line its height. */}
+              <Highlighted text={`${item} `} query={query} />
+            </Text>
+          </Sideways>
         </View>
       )}
       ListFooterComponent={<View style={[styles.output, styles.bottom]} />}
@@ -97,7 +101,6 @@ const useStyles = themedStyles(theme => {
   return {
     output: {
       ...terminal(theme),
-      paddingHorizontal: space.md,
       borderTopWidth: 0,
       borderBottomWidth: 0,
     },
@@ -106,12 +109,12 @@ const useStyles = themedStyles(theme => {
       flexDirection: 'row',
       alignItems: 'center',
       justifyContent: 'space-between',
-      paddingRight: 0,
+      paddingLeft: space.md,
       borderTopWidth: borderWidth,
       borderTopLeftRadius: radius.md,
       borderTopRightRadius: radius.md,
     },
-    text: { color: darkColors.text },
+    text: { paddingHorizontal: space.md, color: darkColors.text },
     bottom: {
       height: radius.md,
       borderBottomWidth: borderWidth,
