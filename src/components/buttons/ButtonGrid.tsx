@@ -1,6 +1,11 @@
-import { FlashList, type ListRenderItem } from '@shopify/flash-list';
 import { type ReactNode, useCallback, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  FlatList,
+  type ListRenderItem,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { useIsJustUncovered } from '../../hooks/useIsJustUncovered';
 import { useRecords } from '../../hooks/useStores';
@@ -11,6 +16,9 @@ import { Text } from '../ui/Text';
 import { ButtonSheet } from './ButtonSheet';
 import { NoButtons } from './NoButtons';
 import { Tile } from './Tile';
+
+/** Of the window's height, for each row of tiles that is in view. */
+const ROW_SHARE = 140;
 
 export function ButtonGrid({ groupId }: { groupId: string }): ReactNode {
   const buttons = useRecords(
@@ -29,11 +37,11 @@ export function ButtonGrid({ groupId }: { groupId: string }): ReactNode {
 
   const renderTile = useCallback<ListRenderItem<CommandButton>>(
     ({ item }) => (
-      <View style={styles.cell}>
+      <View style={[styles.cell, { width: `${100 / columns}%` }]}>
         <Tile button={item} onHold={setHeldId} />
       </View>
     ),
-    [],
+    [columns],
   );
 
   if (buttons.length === 0) return <NoButtons groupId={groupId} />;
@@ -44,14 +52,15 @@ export function ButtonGrid({ groupId }: { groupId: string }): ReactNode {
         setWidth(nativeEvent.layout.width || width)
       }
     >
-      <FlashList
-        key={groupId}
+      {/* FlashList would take several passes to draw the app's first frame. */}
+      <FlatList
+        key={`${groupId} ${columns}`}
         data={buttons}
         numColumns={columns}
-        drawDistance={100}
+        initialNumToRender={Math.round(window.height / ROW_SHARE)}
+        windowSize={5}
         keyExtractor={button => button.id}
         renderItem={renderTile}
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}
         ListFooterComponent={
           <Text variant="small" tone="faint" style={styles.tip}>
@@ -74,6 +83,6 @@ const styles = StyleSheet.create({
   grid: { flex: 1 },
   deaf: { pointerEvents: 'none' },
   content: { paddingHorizontal: space.md },
-  cell: { flexGrow: 1, padding: space.xs },
+  cell: { padding: space.xs },
   tip: { padding: space.md, paddingBottom: space.xl, textAlign: 'center' },
 });
