@@ -58,12 +58,16 @@ function watchTimers() {
 /** One host behind its own proxy, taking plans until there are none left. */
 async function workThrough(queue, app, server, name) {
   let armed = null;
+  const stalled = [];
+  // Once the app has given a link up, what it held back arrives after all.
+  const releaseStalled = () => stalled.splice(0).forEach(link => link.resume());
   function strike(link) {
     if (!armed || armed.chunksLeft-- > 0) return;
     const { fault } = armed;
     armed = null;
     if (fault === 'cut') link.cut();
     if (fault === 'stall' || fault === 'pause') link.stall();
+    if (fault === 'stall') stalled.push(link);
     if (fault === 'pause') wait(700).then(link.resume);
   }
   const proxy = await startProxy(server.port, {
@@ -111,7 +115,9 @@ async function workThrough(queue, app, server, name) {
       wait(HANG_MS, plan, { ref: false }),
     ]);
     expect(hung).toBeNull();
+    if (!app.sessions.linkTo(host.id)) releaseStalled();
   }
+  releaseStalled();
   return proxy;
 }
 
@@ -148,9 +154,6 @@ it.each([
       app.quit();
       await wait(3000);
       expect(sockets.filter(socket => !socket.destroyed)).toHaveLength(0);
-      // What a stalled link was holding back now reaches the server after all.
-      proxies.flatMap(proxy => proxy.links()).forEach(link => link.resume());
-      await wait(3000);
       await Promise.all(proxies.map(proxy => proxy.stop()));
       ids = readFileSync(`${server.folder}/ids`, 'utf8').trim().split('\n');
     } finally {
@@ -184,7 +187,8 @@ it.each([
       tally[kind] = (tally[kind] ?? 0) + 1;
     }
     process.stdout.write(`${name}: ${JSON.stringify(tally)}\n`);
-    // Or the faults have missed the moments that matter.
+    // Or the server has stopped answering, or the faults miss what matters.
+    expect(tally['success, ran']).toBeGreaterThan(RUNS / 5);
     expect(Object.keys(tally)).toEqual(
       expect.arrayContaining([
         'success, ran',
