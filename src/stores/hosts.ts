@@ -59,7 +59,7 @@ function describeDeletion(host: Host, pinnedLabels: string[]): string {
   const loss = `Its saved ${host.authType} is deleted too. Its runs stay in the log.`;
   return pinnedLabels.length === 0
     ? loss
-    : `${loss}\n\nButtons pinned to it will run on the active host instead, so “Confirm before run” is turned on for them:\n• ${pinnedLabels.join('\n• ')}`;
+    : `${loss}\n\nButtons pinned to it will run on the active host instead, so “Confirm before run” is turned on for them:\n•\u00A0${pinnedLabels.join('\n•\u00A0')}`;
 }
 
 export function createHosts(parts: Parts): Hosts {

@@ -41,6 +41,7 @@ export function ConnectionHeader(): ReactNode {
           label={isOpen ? 'Disconnect' : 'Connect'}
           isDisabled={!host}
           onPress={toggle}
+          style={styles.toggle}
         />
       </View>
       <View style={styles.row}>
@@ -67,5 +68,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.md,
   },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  // As wide for either word, or a long name would wrap anew and move the grid.
+  toggle: { minWidth: 116 },
   login: { flex: 1 },
 });

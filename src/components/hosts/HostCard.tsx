@@ -91,7 +91,7 @@ const useStyles = themedStyles(({ colors }) => ({
   fill: { flex: 1 },
   badge: {
     alignSelf: 'flex-start',
-    marginTop: 2,
+    marginVertical: 2,
     paddingHorizontal: space.sm,
     paddingVertical: 3,
     borderWidth: 1,

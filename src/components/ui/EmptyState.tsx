@@ -58,6 +58,7 @@ const styles = StyleSheet.create({
     maxWidth: 420,
     alignItems: 'center',
     gap: space.sm,
+    paddingVertical: space.xl,
   },
   roomy: { paddingVertical: space.xxl },
   shapes: { marginBottom: space.md },

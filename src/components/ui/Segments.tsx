@@ -1,4 +1,4 @@
-import { type ReactNode, useRef, useState } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import {
   Pressable,
   ScrollView,
@@ -39,13 +39,15 @@ export function Segments<Value extends string>({
   const styles = useStyles();
   const scroller = useRef<ScrollView>(null);
   const [maxWidth, setMaxWidth] = useState<number>();
-  const offsets = useRef(new Map<Value, number>());
+  const row = useRef<View>(null);
+  const chosen = useRef<View>(null);
 
-  function choose(chosen: Value): void {
-    const x = (offsets.current.get(chosen) ?? 0) - PEEK;
-    scroller.current?.scrollTo({ x: Math.max(0, x) });
-    onChange(chosen);
-  }
+  useEffect(() => {
+    if (!row.current) return;
+    chosen.current?.measureLayout(row.current, x =>
+      scroller.current?.scrollTo({ x: Math.max(0, x - PEEK) }),
+    );
+  }, [value, maxWidth]);
 
   return (
     <View
@@ -63,6 +65,8 @@ export function Segments<Value extends string>({
         contentContainerStyle={styles.grow}
       >
         <View
+          ref={row}
+          collapsable={false}
           role={role === 'tab' ? 'tablist' : 'radiogroup'}
           aria-label={label}
           style={styles.row}
@@ -76,10 +80,8 @@ export function Segments<Value extends string>({
                 {...(role === 'tab'
                   ? { 'aria-selected': isChosen }
                   : { 'aria-checked': isChosen })}
-                onPress={() => choose(option.value)}
-                onLayout={event =>
-                  offsets.current.set(option.value, event.nativeEvent.layout.x)
-                }
+                ref={isChosen ? chosen : undefined}
+                onPress={() => onChange(option.value)}
                 style={({ pressed }) => [
                   styles.segment,
                   role === 'radio' && styles.even,

@@ -20,7 +20,7 @@ export function Text({
     <NativeText
       // Titles are large already, and share their row with a button.
       maxFontSizeMultiplier={variant === 'title' ? 1.3 : 2}
-      style={[type[variant], { color: colors[tone] }, style]}
+      style={[type[variant], { color: colors[tone], minWidth: 0 }, style]}
       {...rest}
     />
   );

@@ -156,6 +156,7 @@ export async function tourFullApp({ page, startServer, device }, look: Look) {
   await visit('rename', 'Cancel');
   await press(page, 'Back');
   await tab(page, GROUPS[3]).click();
+  await expect(tab(page, GROUPS[3])).toBeInViewport({ ratio: 0.95 });
   await look('empty group');
 
   await tab(page, 'Hosts').click();
